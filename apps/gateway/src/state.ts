@@ -1,0 +1,41 @@
+import Database from 'better-sqlite3';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+export type State = Database.Database;
+
+/** Forward-only. The position in this list is the state file's format version. */
+const migrations = [
+  `create table identity (serverUrl text not null, key text not null);
+   create table doors (id text primary key, door text not null);
+   create table attempts (
+     attemptId text primary key, doorId text not null, reason text not null,
+     reported integer not null, at integer not null
+   );
+   create index attempts_at on attempts (at);
+   create index attempts_unreported on attempts (at) where reported = 0;`,
+];
+
+/** Opens all that a gateway remembers. With no folder it is kept in memory. */
+export function openState(folder: string | null): State {
+  if (folder) mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const state = new Database(folder ? join(folder, 'gateway.db') : ':memory:', { timeout: 500 });
+  try {
+    // Two gateways on one folder could each pulse for the same request.
+    state.pragma('locking_mode = EXCLUSIVE');
+    state.pragma('journal_mode = WAL');
+  } catch (cause) {
+    state.close();
+    throw new Error(`The gateway’s state in ${folder} cannot be opened. Is another gateway using it?`, {
+      cause,
+    });
+  }
+  state.pragma('synchronous = FULL');
+  const version = state.pragma('user_version', { simple: true }) as number;
+  if (version > migrations.length) throw new Error(`${folder} was written by a newer release of the gateway`);
+  state.transaction(() => {
+    for (const migration of migrations.slice(version)) state.exec(migration);
+    state.pragma(`user_version = ${migrations.length}`);
+  })();
+  return state;
+}

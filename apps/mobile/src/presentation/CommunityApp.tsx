@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { lazy, useEffect, type ReactElement } from 'react';
+import { StatusBar, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '../data/cache';
+import { restoreSession, useSession } from '../data/session';
+import { useSettings } from '../data/settings';
+import { readLink } from '../domain/links';
+import { declareLanguage, watchLinks } from '../infrastructure/device';
+import { GestureRoot } from '../infrastructure/gesture-root';
+import { CrashGuard } from './components/CrashGuard';
+import { FeedbackHost } from './components/FeedbackHost';
+import { features } from './features';
+import { usePalette } from './hooks/appearance';
+import { FeaturesContext } from './navigation/registry';
+import { SignedInApp } from './providers/SignedInApp';
+import { useLink } from './stores/link';
+
+const SignInPage = lazy(() => import('./screens/sign-in/SignInPage'));
+const SetupPage = lazy(() => import('./screens/sign-in/SetupPage'));
+
+function CurrentPart(): ReactElement | null {
+  const status = useSession(session => session.status);
+  const accountKey = useSettings(settings => settings.accountKey);
+  const link = useLink(state => state.link);
+  if (status === 'starting') return null;
+  if (link?.values.setup)
+    return <SetupPage key={link.values.setup} server={link.server} token={link.values.setup} />;
+  return status === 'signedIn' ? <SignedInApp key={accountKey} /> : <SignInPage />;
+}
+
+export function CommunityApp(): ReactElement {
+  const { isDark, page } = usePalette();
+  const language = useSettings(settings => settings.language);
+  useEffect(() => declareLanguage(language), [language]);
+  useEffect(() => {
+    void restoreSession();
+    return watchLinks(url => useLink.setState({ link: readLink(url) }));
+  }, []);
+  return (
+    <GestureRoot style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <FeaturesContext value={features}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <View style={{ flex: 1, backgroundColor: page }}>
+              <CrashGuard>
+                <CurrentPart />
+              </CrashGuard>
+              <FeedbackHost />
+            </View>
+          </FeaturesContext>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

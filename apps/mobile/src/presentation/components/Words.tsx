@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import Text from 'react-native-ui-lib/text';
+import type { Tone, typeSize } from '../constants/theme';
+import { usePalette, useSay, useType, type Wording } from '../hooks/appearance';
+
+interface WordsProps {
+  children: Wording;
+  size?: keyof typeof typeSize;
+  weight?: 'regular' | 'medium' | 'bold';
+  tone?: Tone | 'quiet' | 'onInk';
+  center?: boolean;
+  lines?: number;
+  selectable?: boolean;
+  role?: 'heading' | 'alert';
+  style?: StyleProp<TextStyle>;
+}
+
+const weights = { regular: '400', medium: '600', bold: '700' } as const;
+
+/** All text in the app: in the person's language, the theme's colours and their text size. */
+export function Words({
+  children,
+  size = 'body',
+  weight = 'regular',
+  tone,
+  center,
+  lines,
+  style,
+  ...rest
+}: WordsProps): ReactElement {
+  const palette = usePalette();
+  const color = !tone
+    ? palette.text
+    : tone === 'quiet' || tone === 'onInk'
+      ? palette[tone]
+      : palette.tones[tone].ink;
+  return (
+    <Text
+      {...rest}
+      center={center}
+      numberOfLines={lines}
+      style={[useType(size), { color, fontWeight: weights[weight], flexShrink: 1 }, style]}
+    >
+      {useSay()(children)}
+    </Text>
+  );
+}

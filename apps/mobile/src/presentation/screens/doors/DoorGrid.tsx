@@ -1,0 +1,46 @@
+import { doorApi } from '@smart-community/core/doors/api';
+import { phrase } from '@smart-community/core/phrase';
+import type { ReactElement } from 'react';
+import { Grid, Panel, Section } from '../../components/Layout';
+import { Loaded, Message } from '../../components/States';
+import { useMay } from '../../hooks/account';
+import { useList } from '../../hooks/replies';
+import { SimulatedDoorOffer } from '../door-registry/SimulatedDoorOffer';
+import { DoorTile } from './DoorTile';
+import { FailureSheet } from './FailureSheet';
+
+function NoDoors(): ReactElement {
+  return useMay()('doors.manage') ? (
+    <SimulatedDoorOffer />
+  ) : (
+    <Panel>
+      <Message
+        icon="no-meeting-room"
+        title={phrase('No doors yet', '暂无门禁')}
+        hint={phrase('They appear here once the office has set them up.', '物业设置门禁后会显示在这里。')}
+      />
+    </Panel>
+  );
+}
+
+export function DoorGrid(): ReactElement {
+  const doors = useList(doorApi.mine, { all: true });
+  return (
+    <Section title={phrase('Open a door', '开门')}>
+      <Loaded reply={doors}>
+        {items =>
+          items.length === 0 ? (
+            <NoDoors />
+          ) : (
+            <Grid cellWidth={156}>
+              {items.map(door => (
+                <DoorTile key={door.id} door={door} />
+              ))}
+            </Grid>
+          )
+        }
+      </Loaded>
+      <FailureSheet />
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
+import type { AppFeature } from '../../navigation/types';
+import type { Door } from '@smart-community/core/doors/api';
+import { DoorGrid } from './DoorGrid';
+
+declare module '../../navigation/types' {
+  interface Screens {
+    DoorHistory: undefined;
+  }
+  interface Slots {
+    /** Other ways in, offered when a door has not opened. */
+    doorFailure: { door: Door; close(): void };
+  }
+}
+
+export const doors: AppFeature = {
+  screens: {
+    DoorHistory: lazy(() => import('./DoorHistoryPage')),
+  },
+  profileRows: [
+    {
+      screen: 'DoorHistory',
+      label: phrase('My door history', '我的开门记录'),
+      icon: 'history',
+      access: 'member',
+      order: 30,
+    },
+  ],
+  slots: { homeSection: { order: 0, access: 'member', Component: DoorGrid } },
+};

@@ -1,0 +1,24 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
+import type { AppFeature } from '../../navigation/types';
+
+declare module '../../navigation/types' {
+  interface Screens {
+    Join: undefined;
+  }
+}
+
+export const join: AppFeature = {
+  screens: {
+    Join: lazy(() => import('./JoinPage')),
+  },
+  profileRows: [
+    {
+      screen: 'Join',
+      label: phrase('Join another home', '加入其他房屋'),
+      icon: 'add-home',
+      access: 'signedIn',
+      order: 20,
+    },
+  ],
+};

@@ -1,0 +1,44 @@
+import { communityApi, communityInput } from '@smart-community/core/communities/api';
+import { phrase } from '@smart-community/core/phrase';
+import type { ReactElement } from 'react';
+import { call } from '../../../data/api';
+import { SubmitButton, TextField } from '../../components/forms/Fields';
+import { Panel } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { useAccount } from '../../hooks/account';
+import { useApiForm } from '../../hooks/form';
+import { useGo } from '../../navigation/types';
+import { CommunityFields } from './CommunityFields';
+
+export default function CommunityDetailsPage(): ReactElement {
+  const go = useGo();
+  const form = useApiForm({
+    schema: communityInput,
+    defaults: useAccount().community!,
+    send: body => call(communityApi.update, { body }),
+    success: phrase('Saved', '已保存'),
+    onDone: () => go.goBack(),
+  });
+  return (
+    <Page
+      title={phrase('Community details', '小区资料')}
+      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+    >
+      <Panel>
+        <CommunityFields form={form} />
+        <TextField
+          form={form}
+          name="lat"
+          label={phrase('Latitude (optional)', '纬度（选填）')}
+          keyboardType="numbers-and-punctuation"
+        />
+        <TextField
+          form={form}
+          name="lng"
+          label={phrase('Longitude (optional)', '经度（选填）')}
+          keyboardType="numbers-and-punctuation"
+        />
+      </Panel>
+    </Page>
+  );
+}

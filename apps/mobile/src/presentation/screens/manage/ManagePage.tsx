@@ -1,0 +1,94 @@
+import { communityApi } from '@smart-community/core/communities/api';
+import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
+import type { ReactElement } from 'react';
+import { Grid, Panel, Section } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { RowGroup } from '../../components/Rows';
+import { Tappable } from '../../components/Tappable';
+import { Words } from '../../components/Words';
+import { space } from '../../constants/theme';
+import { useMay } from '../../hooks/account';
+import { useReply } from '../../hooks/replies';
+import { EntryRow, Slot, useOffered } from '../../navigation/registry';
+import { useGo, type ManageGroup } from '../../navigation/types';
+import { SimulatedDoorOffer } from '../door-registry/SimulatedDoorOffer';
+
+const groups: [ManageGroup, Phrase][] = [
+  ['doors', phrase('Doors', '门禁')],
+  ['people', phrase('People', '人员')],
+  ['services', phrase('Services', '服务')],
+  ['community', phrase('Community', '小区')],
+];
+
+function Count({
+  value,
+  label,
+  onPress,
+}: {
+  value: string;
+  label: Phrase;
+  onPress: (() => void) | false;
+}): ReactElement {
+  const card = (
+    <Panel gap="xs" style={{ flex: 1, paddingHorizontal: space.xs }}>
+      <Words size="headline" weight="bold" center>
+        {value}
+      </Words>
+      <Words size="small" tone="quiet" center>
+        {label}
+      </Words>
+    </Panel>
+  );
+  return onPress ? (
+    <Tappable label={joinPhrases([label, value], ': ')} onPress={onPress} style={{ flex: 1 }}>
+      {card}
+    </Tappable>
+  ) : (
+    card
+  );
+}
+
+export default function ManagePage(): ReactElement {
+  const go = useGo();
+  const may = useMay();
+  const overview = useReply(communityApi.overview);
+  const counts = overview.data;
+  const rows = useOffered(({ manageRows }) => manageRows);
+  return (
+    <Page title={phrase('Manage', '管理')} reply={overview} actions={<Slot name="manageAction" props={{}} />}>
+      <Grid cellWidth={100} maxColumns={3}>
+        <Count
+          value={`${counts?.applications ?? '–'}`}
+          label={phrase('To approve', '待审核')}
+          onPress={may('people.manage') && (() => go.navigate('Approvals'))}
+        />
+        <Count
+          value={counts ? `${counts.doorsOnline}/${counts.doors}` : '–'}
+          label={phrase('Doors online', '门禁在线')}
+          onPress={may('doors.manage') && (() => go.navigate('DoorRegistry'))}
+        />
+        <Count
+          value={`${counts?.units ?? '–'}`}
+          label={phrase('Units', '房屋')}
+          onPress={may('units.manage') && (() => go.navigate('Units'))}
+        />
+      </Grid>
+      {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
+      <Slot name="manageTop" props={{}} />
+      {groups.map(([group, title]) => {
+        const entries = rows.filter(row => row.group === group);
+        return (
+          entries.length > 0 && (
+            <Section key={group} title={title}>
+              <RowGroup>
+                {entries.map(entry => (
+                  <EntryRow key={entry.screen} {...entry} />
+                ))}
+              </RowGroup>
+            </Section>
+          )
+        );
+      })}
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Feature } from '../platform/server';
+import { addApplicationRoutes } from './applications';
+import { addRollRoutes } from './roll';
+import { createPeopleTables } from './tables';
+import { addUnitRoutes } from './units';
+
+export const people: Feature = {
+  migrations: { '0040-people': createPeopleTables },
+  tables: { units: 'none', occupancies: 'none', memberships: { by: 'userId', onDeletion: 'erase' } },
+  register(server) {
+    addUnitRoutes(server);
+    addApplicationRoutes(server);
+    addRollRoutes(server);
+  },
+};

@@ -1,0 +1,62 @@
+import { problems } from '@smart-community/core/api/problem';
+import { photoUrl } from '@smart-community/core/files/api';
+import { roleName, type Member, type Membership } from '@smart-community/core/people/memberships';
+import { unitLabel, type UnitAddress } from '@smart-community/core/people/units';
+import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
+import { toIso } from '@smart-community/core/time';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../platform/database/store';
+
+export type MemberRow = Row<'memberships'> &
+  Pick<Row<'users'>, 'name' | 'phone' | 'email'> &
+  Nullable<UnitAddress>;
+type MemberQuery = SelectQueryBuilder<Tables, 'memberships' | 'users' | 'units', MemberRow>;
+
+/** Memberships with their person and address. */
+export function selectMembers(db: Db): MemberQuery {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('units', 'units.id', 'memberships.unitId')
+    .selectAll('memberships')
+    .select(['users.name', 'phone', 'email', 'building', 'entrance', 'number']) as unknown as MemberQuery;
+}
+
+export function getMember(db: Db, communityId: string, id: string): Promise<MemberRow> {
+  return selectMembers(db)
+    .where('memberships.id', '=', id)
+    .where('memberships.communityId', '=', communityId)
+    .executeTakeFirstOrThrow(problems.notFound);
+}
+
+export function addressOf({ building, entrance, number }: Nullable<UnitAddress>): UnitAddress | null {
+  return building === null ? null : { building, entrance: entrance!, number: number! };
+}
+
+/** The home, or for staff the title. */
+export function placeOf(member: MemberRow): Phrase {
+  const unit = addressOf(member);
+  return unit ? unitLabel(unit) : roleName(member);
+}
+
+/** "Lin · Building 3 · 1202", for the audit trail and messages. */
+export function describeMember(member: MemberRow): Phrase {
+  return joinPhrases([member.name, placeOf(member)]);
+}
+
+export function presentMembership(row: MemberRow): Membership {
+  const { id, communityId, userId, unitId, role, title, tenure, status, rejectionReason } = row;
+  return {
+    ...{ id, communityId, userId, unitId, role, title, tenure, status, rejectionReason },
+    unit: addressOf(row),
+    isHead: row.isHead === 1,
+    livesHere: row.livesHere === 1,
+    proofUrl: row.proofId && photoUrl(row.proofId),
+    createdAt: toIso(row.createdAt),
+    endsAt: toIso(row.endsAt),
+  };
+}
+
+export function presentMember(row: MemberRow): Member {
+  return { ...presentMembership(row), name: row.name, phone: row.phone, email: row.email };
+}

@@ -1,0 +1,33 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { runEffects, type Store, type StoreHost, type Tables } from './store';
+
+export type PostgresStore = Store & { pool: pg.Pool };
+
+export function openPostgres(connectionString: string, host: StoreHost): PostgresStore {
+  // Times, counts and sums fit a double, and SQLite returns them as numbers too.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, max: 20, connectionTimeoutMillis: 5000 });
+  pool.on('error', host.onError);
+  // A connection lost while checked out fails its query, and without a listener the process too.
+  pool.on('connect', client => client.on('error', () => {}));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    engine: 'postgres',
+    pool,
+    read: db,
+    schema: db,
+    async write(work) {
+      const effects: (() => void)[] = [];
+      const afterCommit = (effect: () => void): void => void effects.push(effect);
+      const result = await db
+        .transaction()
+        .execute(tx => work(Object.assign(tx, { now: host.now(), afterCommit })));
+      runEffects(effects, host);
+      return result;
+    },
+    close: () => db.destroy(),
+  };
+}

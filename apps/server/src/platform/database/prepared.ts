@@ -1,0 +1,27 @@
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
+import type { Db } from './store';
+
+class Placeholder {
+  constructor(readonly name: string) {}
+}
+
+const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(String(name)) });
+
+/**
+ * Builds a query's SQL once per engine instead of once per call, for the paths that every request
+ * takes. `build` may only pass its parameters along as values; it must not inspect them.
+ */
+export function prepared<Params extends object, Selected>(
+  build: (db: Db, params: Params) => Compilable<Selected>,
+): (db: Db, params: Params) => Promise<QueryResult<Selected>> {
+  const byEngine = new WeakMap<object, CompiledQuery<Selected>>();
+  return (db, params) => {
+    const executor = db.getExecutor();
+    let compiled = byEngine.get(executor.adapter);
+    if (!compiled) byEngine.set(executor.adapter, (compiled = build(db, placeholders as Params).compile()));
+    const parameters = compiled.parameters.map(value =>
+      value instanceof Placeholder ? params[value.name as keyof Params] : value,
+    );
+    return executor.executeQuery({ ...compiled, parameters });
+  };
+}

@@ -1,0 +1,25 @@
+// Bundles the command, the server and the gateway into dist/. Native modules stay outside.
+import { build } from 'esbuild';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+
+const { dependencies, optionalDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+for (const name of existsSync('dist') ? readdirSync('dist') : []) {
+  if (name !== 'web') rmSync(`dist/${name}`, { recursive: true });
+}
+
+await build({
+  entryPoints: { cli: 'cli/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  target: 'node20.19',
+  format: 'esm',
+  external: [...Object.keys({ ...dependencies, ...optionalDependencies }), 'pg-native'],
+  // Bundled CommonJS packages still call require() for Node's own modules.
+  banner: {
+    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+  },
+  logLevel: 'warning',
+});

@@ -7,6 +7,7 @@ import type { Clock } from '@smart-community/core/time';
 import type { Logger } from 'pino';
 import { Doors } from './doors';
 import type { DriverFactory, OpenResult } from './drivers/driver';
+import { extensions, type RunningExtension } from './extensions';
 import { Journal } from './journal';
 import type { Identity } from './pairing';
 import { ServerTime } from './server-time';
@@ -32,16 +33,18 @@ const reasonFor: Record<OpenResult, AttemptReport['reason']> = {
 /** Carries out the server's commands on the estate's network. Constructing one starts nothing. */
 export class Gateway {
   readonly uplink: Uplink;
-  private readonly doors: Doors;
-  private readonly journal: Journal;
-  private readonly serverTime: ServerTime;
-  private readonly log: Logger;
+  readonly doors: Doors;
+  readonly journal: Journal;
+  readonly serverTime: ServerTime;
+  readonly log: Logger;
+  private readonly extensions: RunningExtension[];
   private readonly unfinished = new Set<Promise<unknown>>();
   private firstHeartbeat: Promise<void> = Promise.resolve();
   private isReporting = false;
   private timer: NodeJS.Timeout | undefined;
 
-  constructor({ identity, state, clock, log, drivers, simulatedDoors }: GatewayOptions) {
+  constructor(readonly options: GatewayOptions) {
+    const { identity, state, clock, log, drivers, simulatedDoors } = options;
     this.log = log;
     this.uplink = new Uplink(identity, log);
     this.doors = new Doors(state, drivers, { simulatedDoors }, log);
@@ -50,16 +53,19 @@ export class Gateway {
     this.uplink.onConnect(() => (this.firstHeartbeat = this.heartbeat()));
     this.uplink.on('doors:change', changes => this.doors.apply(changes));
     this.uplink.on('door:open', command => this.track(this.carryOut(command)));
+    this.extensions = extensions.map(extend => extend(this));
   }
 
   start(): void {
     this.uplink.connect();
+    for (const extension of this.extensions) extension.start?.();
     this.timer = setInterval(() => void this.heartbeat(), HEARTBEAT_INTERVAL);
   }
 
   /** Lets attempts under way end and be recorded. The caller closes the state. */
   async stop(): Promise<void> {
     clearInterval(this.timer);
+    for (const extension of this.extensions) await extension.stop?.();
     this.uplink.disconnect();
     while (this.unfinished.size > 0) await Promise.all(this.unfinished);
     this.doors.close();
@@ -70,6 +76,9 @@ export class Gateway {
     if (!this.uplink.isConnected) return;
     await this.track(this.serverTime.synchronize(() => this.uplink.request('heartbeat', null)));
     void this.track(this.report().then(() => this.journal.forgetOld()));
+    await Promise.all(
+      this.extensions.map(extension => this.track(extension.onHeartbeat?.() ?? Promise.resolve())),
+    );
   }
 
   private async carryOut({ attemptId, doorId, deadline }: OpenCommand): Promise<void> {

@@ -8,6 +8,18 @@ import { people } from './people/feature';
 import { photos } from './photos/feature';
 import type { Feature } from './platform/server';
 import { status } from './platform/status';
+import { doorHealth } from './door-health/feature';
+import { passes } from './passes/feature';
+import { roster } from './roster/feature';
+import { doorRules } from './door-rules/feature';
+import { imports } from './imports/feature';
+import { joining } from './joining/feature';
+import { households } from './households/feature';
+import { staff } from './staff/feature';
+import { doorDesk } from './door-desk/feature';
+import { profile } from './profile/feature';
+import { directory } from './directory/feature';
+import { codeChecks } from './code-checks/feature';
 
 /** A feature comes after those whose tables it refers to. */
 export const features: Feature[] = [
@@ -20,4 +32,16 @@ export const features: Feature[] = [
   auditTrail,
   gateways,
   doors,
+  doorHealth,
+  passes,
+  roster,
+  doorRules,
+  imports,
+  joining,
+  households,
+  staff,
+  doorDesk,
+  profile,
+  directory,
+  codeChecks,
 ];

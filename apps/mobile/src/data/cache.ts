@@ -10,14 +10,27 @@ const REPLIES = `${ACCOUNT_PREFIX}.reply`;
 /** Raise this when a reply's shape changes, so that an upgraded app fetches instead of misreading. */
 const CACHE_FORMAT = '1';
 
-/** Each reply is stored by itself, so a cold start reads only what its first screen shows. */
-export const replyStore = createQueryPersister({
+const replyStore = createQueryPersister({
   storage,
   prefix: REPLIES,
   buster: CACHE_FORMAT,
   maxAge: 365 * DAY,
-  refetchOnRestore: 'always',
+  // Its own refetch leaves a failure unhandled, so `throughStorage` does that.
+  refetchOnRestore: false,
 });
+
+/** Answers from storage first, then from the server. A cold start reads only the replies that it shows. */
+export const throughStorage: typeof replyStore.persisterFn = async (fetch, context, query) => {
+  let isRestored = true;
+  const fetchFresh: typeof fetch = fetchContext => {
+    isRestored = false;
+    return fetch(fetchContext);
+  };
+  const reply = await replyStore.persisterFn(fetchFresh, context, query);
+  // The failure is not lost: the query holds it.
+  if (isRestored) setTimeout(() => query.fetch().catch(() => {}), 0);
+  return reply;
+};
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({

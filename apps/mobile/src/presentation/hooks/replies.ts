@@ -3,7 +3,7 @@ import type { ReplyOf, Route } from '@smart-community/core/api/route';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { call, type CallArgs } from '../../data/api';
-import { replyStore } from '../../data/cache';
+import { throughStorage } from '../../data/cache';
 import type { Outgoing } from '../../data/http';
 import { useSettings } from '../../data/settings';
 import { isRefusal } from '../../domain/failure';
@@ -51,7 +51,7 @@ function useSource(
     options: {
       queryKey: [route.path, kind, accountKey, communityId, params, query],
       enabled,
-      ...(stored && !isSearch && accountKey && { persister: replyStore.persisterFn }),
+      ...(stored && !isSearch && accountKey && { persister: throughStorage }),
       // While someone types, the last results stay up.
       ...(isSearch && { placeholderData: keepPreviousData }),
     },

@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import { problems } from '@smart-community/core/api/problem';
 import { SERVER_TIME_HEADER } from '@smart-community/core/api/route';
 import { SECOND, type Clock } from '@smart-community/core/time';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { readFileSync } from 'node:fs';
 import type { ServerOptions } from '../server';
 import { sendError } from './errors';
@@ -57,7 +57,7 @@ export async function createHttp(
     https,
     loggerInstance: log,
     childLoggerFactory: () => log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: TRUSTED_PROXY ?? false,
     bodyLimit: JSON_LIMIT,
     requestTimeout: 120 * SECOND,

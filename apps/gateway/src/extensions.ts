@@ -1,0 +1,16 @@
+import type { Gateway } from './gateway';
+import { health } from './health/extension';
+import { bluetooth } from './bluetooth/extension';
+import { holdOpen } from './hold-open/extension';
+
+export interface RunningExtension {
+  start?(): void;
+  /** Runs with every heartbeat that reaches the server. */
+  onHeartbeat?(): Promise<void>;
+  stop?(): Promise<void> | void;
+}
+
+/** A job that a gateway does beside opening doors. Building one starts nothing. */
+export type Extension = (gateway: Gateway) => RunningExtension;
+
+export const extensions: Extension[] = [health, bluetooth, holdOpen];

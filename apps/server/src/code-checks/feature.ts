@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const codeChecks: Feature = { migrations: {}, tables: {}, register() {} };

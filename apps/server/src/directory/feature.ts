@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const directory: Feature = { migrations: {}, tables: {}, register() {} };

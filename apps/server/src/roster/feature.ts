@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const roster: Feature = { migrations: {}, tables: {}, register() {} };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SmartCommunity</string>
+    <string name="app_name">Smart Community</string>
 </resources>

@@ -1,0 +1,30 @@
+// Stand-ins for the native halves of libraries. Everything above them is the app's real phone code.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-quick-crypto', () => ({ ...require('node:crypto'), Buffer, install() {} }));
+
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    entries,
+    ACCESSIBLE: {},
+    ACCESS_CONTROL: {},
+    STORAGE_TYPE: {},
+    getSupportedBiometryType: async () => null,
+    getGenericPassword: jest.fn(async ({ service }) => entries.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service }) =>
+      entries.set(service, { username, password }),
+    ),
+    resetGenericPassword: jest.fn(async ({ service }) => entries.delete(service)),
+  };
+});

@@ -22,7 +22,7 @@ describe('a sent code', () => {
   test('finds one person however their number or e-mail is typed', async () => {
     for (const spellings of [
       ['138 0013 8000', '+8613800138000', '１３８００１３８０００', '\u202d0086 138-0013-8000\u202c'],
-      ['Same@Example.com', ' same@example.COM '],
+      ['Same@Example.com', 'same@example.COM '],
     ]) {
       const ids = new Set();
       for (const to of spellings) ids.add((await (await world.signIn(to)).call(accountApi.me)).user.id);

@@ -1,23 +1,70 @@
 import { doorApi } from '@smart-community/core/doors/api';
-import { fetchPage } from '../platform/database/paging';
+import type { Compilable } from 'kysely';
+import { cursorAfter, readCursor } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
+import type { Db } from '../platform/database/store';
 import type { Server } from '../platform/server';
-import { doorRightsOf, presentDoor, selectDoors } from './queries';
+import { doorRightsOf, presentDoor, selectDoors, type ListedDoor } from './queries';
 
-/** Lists by group index what `decideAccess` would allow. Staff reach vacant homes from Manage instead. */
-export function addMyDoorsRoute({ router, store, clock }: Server): void {
-  router.add(doorApi.mine, ({ caller, query }) => {
-    const { groups, isStaff } = doorRightsOf(caller);
-    const admitting = store.read
-      .selectFrom('doorGroups')
-      .select('doorId')
-      .where('communityId', '=', caller.communityId)
-      .where('accessGroup', 'in', groups);
-    const doors = selectDoors(store.read, caller.communityId).where(where =>
+interface Params {
+  communityId: string;
+  afterKey: string;
+  afterId: string;
+  limit: number;
+  [group: number]: string;
+}
+
+function doorsAdmitting(
+  db: Db,
+  params: Params,
+  groupCount: number,
+  isStaff: boolean,
+): Compilable<ListedDoor> {
+  const admitting = db
+    .selectFrom('doorGroups')
+    .select('doorId')
+    .where('communityId', '=', params.communityId)
+    .where(
+      'accessGroup',
+      'in',
+      Array.from({ length: groupCount }, (_, index) => params[index]!),
+    );
+  return selectDoors(db, params.communityId)
+    .$if(!isStaff, doors => doors.clearWhere())
+    .where(where =>
       where.or([where('doors.id', 'in', admitting), ...(isStaff ? [where('kind', '!=', 'home')] : [])]),
-    );
+    )
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('sortKey', 'doors.id'), '>', tuple(params.afterKey, params.afterId)),
+    )
+    .orderBy('sortKey')
+    .orderBy('doors.id')
+    .limit(params.limit);
+}
+
+/**
+ * Lists by group index what `decideAccess` would allow. A resident's groups alone confine the query to
+ * the community, which keeps the planner from walking every home's door. Staff reach vacant homes from Manage.
+ */
+export function addMyDoorsRoute({ router, store, clock }: Server): void {
+  const queries = new Map<string, ReturnType<typeof prepared<Params, ListedDoor>>>();
+
+  router.add(doorApi.mine, async ({ caller, query: { limit, cursor } }) => {
+    const { groups, isStaff } = doorRightsOf(caller);
+    const shape = `${groups.length} ${isStaff}`;
+    if (!queries.has(shape))
+      queries.set(
+        shape,
+        prepared((db, params) => doorsAdmitting(db, params, groups.length, isStaff)),
+      );
+    const [afterKey = '', afterId = ''] = cursor ? readCursor(cursor, 2).map(String) : [];
+    const params = { ...groups, communityId: caller.communityId, afterKey, afterId, limit: limit + 1 };
+    const { rows } = await queries.get(shape)!(store.read, params);
+    const last = rows.length > limit ? rows[limit - 1] : undefined;
     const now = clock.now();
-    return fetchPage(doors, { by: ['sortKey', 'doors.id'], direction: 'asc' }, query, door =>
-      presentDoor(door, now),
-    );
+    return {
+      items: rows.slice(0, limit).map(door => presentDoor(door, now)),
+      next: last ? cursorAfter([last.sortKey, last.id]) : null,
+    };
   });
 }

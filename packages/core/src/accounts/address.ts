@@ -15,7 +15,10 @@ export function normalizeAddress(typed: string): string | null {
     .replace(/\p{Cf}/gu, '')
     .trim();
   if (isEmail(plain)) return z.email().safeParse(plain.replace(/。/g, '.').toLowerCase()).data ?? null;
-  const number = parsePhoneNumberFromString(plain, { defaultCountry: 'CN', extract: false });
+  const number = parsePhoneNumberFromString(plain.replace(/[()]/g, ''), {
+    defaultCountry: 'CN',
+    extract: false,
+  });
   return number?.isValid() && !number.ext ? number.number : null;
 }
 

@@ -6,7 +6,11 @@ import { z } from 'zod';
 
 const cursorValues = z.array(z.union([z.string().regex(/^[^\0]*$/), z.int()]));
 
-function readCursor(cursor: string, length: number): (string | number)[] {
+export function cursorAfter(position: unknown[]): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function readCursor(cursor: string, length: number): (string | number)[] {
   try {
     return cursorValues.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
@@ -38,7 +42,7 @@ export async function fetchPage<DB, TB extends keyof DB, Selected, Item>(
   const position = last && by.map(column => last[column.slice(column.indexOf('.') + 1)]);
   return {
     items: rows.slice(0, limit).map(present),
-    next: position && Buffer.from(JSON.stringify(position)).toString('base64url'),
+    next: position && cursorAfter(position),
   };
 }
 

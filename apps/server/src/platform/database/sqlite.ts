@@ -3,6 +3,7 @@ import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { runEffects, type Db, type Store, type StoreHost, type Tables, type Tx } from './store';
 
 const MAX_CACHED_STATEMENTS = 2000;
+const MAPPED_BYTES = 32 * 2 ** 20;
 
 class TransactionalDdlAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
@@ -113,6 +114,11 @@ export function openSqlite(file: string, host: StoreHost): Store {
   writer.pragma('foreign_keys = ON');
   // A second connection keeps reads from seeing, or waiting for, a commit in progress.
   const reader = writer.memory ? writer : new Database(file, { readonly: true });
+  // Each commit empties the reader's page cache, and mapped pages spare it the reads.
+  reader.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  // A checkpoint copies each page once, however often it changed, so fewer and larger ones cost less.
+  writer.pragma('wal_autocheckpoint = 8000');
+  writer.pragma('temp_store = MEMORY');
   const committer = new GroupCommitter(writer, host);
   return {
     engine: 'sqlite',

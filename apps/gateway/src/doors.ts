@@ -48,6 +48,10 @@ export class Doors {
       this.install(stored);
   }
 
+  has(doorId: string): boolean {
+    return this.controllers.has(doorId);
+  }
+
   /** `timeLeft` answers the milliseconds until the attempt's deadline. */
   async open(doorId: string, timeLeft: () => number): Promise<OpenResult> {
     return this.controllers.get(doorId)?.open(timeLeft) ?? 'refused';

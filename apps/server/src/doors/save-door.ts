@@ -91,7 +91,8 @@ async function replaceGroups(
   }
 }
 
-async function announceDoor(server: Server, tx: Tx, door: DoorRow, before?: DoorRow): Promise<void> {
+/** Tells gateways, phones and, for a home, the household that a door changed. */
+export async function announceDoor(server: Server, tx: Tx, door: DoorRow, before?: DoorRow): Promise<void> {
   const { id: doorId, communityId, name } = door;
   const distinct = (ids: (string | null | undefined)[]): string[] => [
     ...new Set(ids.flatMap(id => id ?? [])),

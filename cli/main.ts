@@ -14,6 +14,8 @@ const commands: Record<string, Command> = {
     about: 'Print a link that creates a community, or with --admin ADDRESS signs an admin in',
     load: () => import('./commands/setup-link'),
   },
+  backup: { about: 'Copy everything to FILE, even while serving', load: () => import('./commands/backup') },
+  restore: { about: 'Fill an empty database from FILE', load: () => import('./commands/restore') },
   'stand-in': { about: 'Serve the test stand-in', load: () => import('./commands/stand-in') },
 };
 

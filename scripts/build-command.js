@@ -12,7 +12,8 @@ await build({
   entryPoints: { cli: 'cli/main.ts' },
   outdir: 'dist',
   bundle: true,
-  splitting: true,
+  // One file: with code splitting, import() of a CommonJS package loses its named exports.
+  splitting: false,
   platform: 'node',
   target: 'node20.19',
   format: 'esm',

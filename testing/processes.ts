@@ -14,7 +14,7 @@ export async function startProcess(args: string[], env: Record<string, string>, 
   const lines: string[] = [];
   const match = await new Promise<RegExpExecArray>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
-      if (lines.length < 10_000) lines.push(line);
+      if (lines.length < 100_000) lines.push(line);
       const found = ready.exec(line);
       if (found) resolve(found);
     });

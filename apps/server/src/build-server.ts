@@ -22,6 +22,7 @@ import { Router } from './platform/http/router';
 import { Live } from './platform/live';
 import { RateLimiter } from './platform/rate-limits';
 import type { Server, ServerOptions } from './platform/server';
+import type { Settings } from './platform/settings';
 import { Sweeps } from './platform/sweeps';
 
 export interface BuiltServer extends Server {
@@ -53,9 +54,13 @@ export async function openStore(
   };
   const store = settings.DATABASE_URL
     ? (await import('./platform/database/postgres')).openPostgres(settings.DATABASE_URL, host)
-    : openSqlite(inMemory ? ':memory:' : join(privateFolder(settings.DATA_DIR), 'community.db'), host);
+    : openSqlite(inMemory ? ':memory:' : databaseFileOf(settings), host);
   await migrate(store, Object.assign({}, ...features.map(({ migrations }) => migrations)));
   return store;
+}
+
+export function databaseFileOf({ DATA_DIR }: Settings): string {
+  return join(privateFolder(DATA_DIR), 'community.db');
 }
 
 function privateFolder(path: string): string {
@@ -72,14 +77,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   const store = await openStore(options, log);
   const http = await createHttp(options, clock, log);
   const io = new SocketServer(http.server, { transports: ['websocket'], serveClient: false });
-  if ('pool' in store) {
-    const { createAdapter } = await import('@socket.io/postgres-adapter');
-    io.adapter(
-      createAdapter(store.pool, {
-        errorHandler: err => log.error({ err }, 'Lost touch with the other servers'),
-      }),
-    );
-  }
+  if ('socketAdapter' in store) io.adapter(store.socketAdapter());
   const limiter = new RateLimiter(clock, options.rateLimits ?? true);
   const cluster = new Cluster(io, store.engine === 'postgres', log);
   const gateways = new GatewayHub(cluster, log);

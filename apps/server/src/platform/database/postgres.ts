@@ -1,8 +1,18 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { runEffects, type Store, type StoreHost, type Tables } from './store';
 
-export type PostgresStore = Store & { pool: pg.Pool };
+export type PostgresStore = Store & { socketAdapter(): ReturnType<typeof createAdapter> };
+
+/** The adapter keeps one connection to listen on, and never gives a dead one back to the pool. */
+function lendingTo(pool: pg.Pool): pg.Pool {
+  async function connect(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return { connect, query: pool.query.bind(pool) } as pg.Pool;
+}
 
 export function openPostgres(connectionString: string, host: StoreHost): PostgresStore {
   // Times, counts and sums fit a double, and SQLite returns them as numbers too.
@@ -16,7 +26,7 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return {
     engine: 'postgres',
-    pool,
+    socketAdapter: () => createAdapter(lendingTo(pool), { errorHandler: host.onError }),
     read: db,
     schema: db,
     async write(work) {

@@ -3,7 +3,7 @@ import { languageOf, phrase } from '@smart-community/core/phrase';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 const STORAGE_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
-const STORAGE_AWAY = /^(SQLITE_(IOERR|BUSY|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|57P0|08\d|53300)/;
+const STORAGE_AWAY = /^(SQLITE_(IOERR|BUSY|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|57P0|08\d|53300|55000)/;
 
 function sizeLabel(bytes: number): string {
   return bytes >= 2 ** 20 ? `${Math.round(bytes / 2 ** 20)} MB` : `${Math.round(bytes / 1024)} KB`;

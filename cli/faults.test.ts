@@ -26,8 +26,8 @@ async function deployment() {
   const { env, remove } = await scratchDatabase();
   onTestFinished(remove);
   const track = started => (onTestFinished(() => started.stop('SIGKILL')), started);
-  const startServer = async (PORT = '0') =>
-    track(await startBuiltStandIn({ ...env, PORT, LOG_LEVEL: 'silent' }));
+  const startServer = async (PORT = '0', name = 'first') =>
+    track(await startBuiltStandIn({ ...env, PORT, DATA_DIR: join(env.DATA_DIR, name), LOG_LEVEL: 'silent' }));
   const server = await startServer();
   const estate = await new ApiClient(server.url).call(standInApi.scenario, { body: { units: 8 } });
   const admin = new ApiClient(server.url, estate.admin.accessToken);
@@ -146,7 +146,7 @@ test.runIf(onPostgres)('a lost database gives a clear error, and the server reco
 
 test.runIf(onPostgres)('two servers act as one, and either may die', async () => {
   const { server, startServer, estate, admin, door, pulses } = await deployment();
-  const other = await startServer();
+  const other = await startServer('0', 'other');
   const [staying, leaving] = estate.residents;
   const open = (url, { accessToken }) =>
     new ApiClient(url, accessToken).call(doorApi.unlock, { params: door, body: {} });
@@ -163,7 +163,7 @@ test.runIf(onPostgres)('two servers act as one, and either may die', async () =>
 
   await other.stop('SIGKILL');
   expect(await open(server.url, staying)).toEqual({ result: 'ok' });
-  const third = await startServer();
+  const third = await startServer('0', 'third');
   await server.stop('SIGKILL');
   const { items } = await new ApiClient(third.url, admin.accessToken).call(doorApi.events);
   expect([items.map(({ result }) => result), pulses()]).toEqual([['ok', 'denied', 'ok'], 2]);

@@ -43,14 +43,23 @@ export interface Caller extends Person {
   isActive: boolean;
 }
 
-export function callerIn(person: Person, communityId: string): Caller {
-  const here = person.memberships.filter(membership => membership.communityId === communityId);
+export function callerIn(
+  { userId, sessionId, vouchedBy, memberships, askedCommunityId }: Person,
+  communityId: string,
+): Caller {
+  const here = memberships.filter(membership => membership.communityId === communityId);
   const { status, title } = standingOf(here);
+  const homes = here.map(({ home }) => home).filter(home => home !== null);
+  // Named one by one, since a spread is measurably slow on a path that every request takes.
   return {
-    ...person,
+    userId,
+    sessionId,
+    vouchedBy,
+    memberships,
+    askedCommunityId,
     communityId,
     title,
-    homes: here.flatMap(({ home }) => home ?? []),
+    homes,
     isActive: status === 'active',
   };
 }

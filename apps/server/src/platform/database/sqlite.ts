@@ -1,31 +1,6 @@
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
-import { runEffects, type Db, type Store, type StoreHost, type Tables, type Tx } from './store';
-
-const MAX_CACHED_STATEMENTS = 2000;
-const MAPPED_BYTES = 32 * 2 ** 20;
-
-class TransactionalDdlAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-/** A Kysely handle that prepares each statement once, and whose migrations are all or nothing. */
-function kyselyOver(connection: Database.Database): Db {
-  const statements = new Map<string, Database.Statement>();
-  const prepare = (sql: string): Database.Statement => {
-    let statement = statements.get(sql);
-    if (!statement) {
-      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = connection.prepare(sql)));
-    }
-    return statement;
-  };
-  const dialect = new SqliteDialect({ database: { prepare, close: () => connection.close() } });
-  dialect.createAdapter = () => new TransactionalDdlAdapter();
-  return new Kysely<Tables>({ dialect });
-}
+import { kyselyOver, readingFromEither, statementsOf, type Prepare } from './sqlite-statements';
+import { runEffects, type Store, type StoreHost, type Tx } from './store';
 
 interface QueuedWrite {
   work(tx: Tx): Promise<unknown>;
@@ -43,10 +18,11 @@ class GroupCommitter {
 
   constructor(
     private readonly connection: Database.Database,
+    prepare: Prepare,
     private readonly host: StoreHost,
   ) {
     const afterCommit = (effect: () => void): void => void this.effects.push(effect);
-    this.tx = Object.assign(kyselyOver(connection), { now: 0, afterCommit });
+    this.tx = Object.assign(kyselyOver(prepare), { now: 0, afterCommit });
     this.control = {
       begin: connection.prepare('begin immediate'),
       commit: connection.prepare('commit'),
@@ -114,16 +90,15 @@ export function openSqlite(file: string, host: StoreHost): Store {
   writer.pragma('foreign_keys = ON');
   // A second connection keeps reads from seeing, or waiting for, a commit in progress.
   const reader = writer.memory ? writer : new Database(file, { readonly: true });
-  // Each commit empties the reader's page cache, and mapped pages spare it the reads.
-  reader.pragma(`mmap_size = ${MAPPED_BYTES}`);
   // A checkpoint copies each page once, however often it changed, so fewer and larger ones cost less.
   writer.pragma('wal_autocheckpoint = 8000');
   writer.pragma('temp_store = MEMORY');
-  const committer = new GroupCommitter(writer, host);
+  const onWriter = statementsOf(writer);
+  const committer = new GroupCommitter(writer, onWriter, host);
   return {
     engine: 'sqlite',
-    read: kyselyOver(reader),
-    schema: kyselyOver(writer),
+    read: kyselyOver(readingFromEither(writer, reader)),
+    schema: kyselyOver(onWriter),
     write: work => committer.write(work),
     async close() {
       await committer.draining;

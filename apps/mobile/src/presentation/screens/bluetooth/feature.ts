@@ -1,3 +1,12 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
+import { DoorKeyKeeper } from './DoorKeyKeeper';
+import { TryBluetooth } from './TryBluetooth';
 
-export const bluetooth: AppFeature = {};
+export const bluetooth: AppFeature = {
+  slots: {
+    background: { order: 20, access: 'member', Component: DoorKeyKeeper },
+    doorFailure: { order: 1, access: 'member', Component: TryBluetooth },
+    doorSetup: { order: 40, access: 'doors.manage', Component: lazy(() => import('./BluetoothSetup')) },
+  },
+};

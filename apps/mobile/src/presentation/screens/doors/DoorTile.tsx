@@ -2,12 +2,13 @@ import type { Door } from '@smart-community/core/doors/api';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { bluetoothSupport } from '../../../infrastructure/bluetooth-support';
 import { IconBadge, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { corner, faintShadow, space, type Tone } from '../../constants/theme';
 import { usePalette } from '../../hooks/appearance';
-import { openDoor, useAttempts, type Attempt } from './attempts';
+import { askThenOpen, openDoor, useAttempts, type Attempt } from './attempts';
 import { doorIcons } from './door-icons';
 
 export const attemptLooks: Record<Attempt['ending'], { words: Phrase; tone: Tone; icon: IconName }> = {
@@ -19,18 +20,21 @@ export const attemptLooks: Record<Attempt['ending'], { words: Phrase; tone: Tone
 };
 
 /** One tap opens the door, and the tile itself answers. */
-export function DoorTile({ door }: { door: Door }): ReactElement {
+export function DoorTile({ door, asksFirst }: { door: Door; asksFirst: boolean }): ReactElement {
   const { card, tones } = usePalette();
   const ending = useAttempts(({ byDoor }) => byDoor[door.id]?.ending);
   const look = ending && attemptLooks[ending];
-  const status =
-    look?.words ?? (door.online ? phrase('Tap to open', '点击开门') : phrase('Door is offline', '门禁离线'));
+  const isBluetoothOnly = !door.online && door.bleId !== null && bluetoothSupport !== 'none';
+  const offline = isBluetoothOnly
+    ? phrase('Bluetooth only', '仅限蓝牙')
+    : phrase('Door is offline', '门禁离线');
+  const status = look?.words ?? (door.online ? phrase('Tap to open', '点击开门') : offline);
   const simulated = door.simulated && phrase('Simulated', '模拟');
   return (
     <Tappable
       label={joinPhrases([door.name, status, simulated], ', ')}
       busy={ending === 'pending'}
-      onPress={() => openDoor(door)}
+      onPress={() => (asksFirst ? askThenOpen(door) : openDoor(door))}
       style={[styles.tile, { backgroundColor: ending === 'opened' ? tones.good.tint : card }]}
     >
       {ending === 'pending' ? (
@@ -41,7 +45,7 @@ export function DoorTile({ door }: { door: Door }): ReactElement {
         />
       ) : (
         <IconBadge
-          name={look?.icon ?? doorIcons[door.kind]}
+          name={look?.icon ?? (isBluetoothOnly ? 'bluetooth' : doorIcons[door.kind])}
           tone={look?.tone ?? (door.online ? 'brand' : 'neutral')}
           solid={ending === 'opened'}
         />

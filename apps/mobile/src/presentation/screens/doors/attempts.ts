@@ -4,8 +4,9 @@ import { SECOND } from '@smart-community/core/time';
 import { Vibration } from 'react-native';
 import { create } from 'zustand';
 import { onSignOut } from '../../../data/session';
-import { unlock, type UnlockFailure, type UnlockResult } from '../../../data/unlock';
-import { showToast } from '../../stores/feedback';
+import { unlock, type UnlockPath } from '../../../data/unlock';
+import type { UnlockFailure, UnlockResult } from '../../../domain/unlock';
+import { confirm, showToast } from '../../stores/feedback';
 
 export type Attempt = UnlockResult | { ending: 'pending' };
 
@@ -28,11 +29,11 @@ export function dismissFailure(): void {
   useAttempts.setState({ failure: null });
 }
 
-export async function openDoor(door: Door): Promise<void> {
+export async function openDoor(door: Door, path: UnlockPath = 'either'): Promise<void> {
   if (useAttempts.getState().byDoor[door.id]?.ending === 'pending') return;
   dismissFailure();
   show(door.id, { ending: 'pending' });
-  const result = await unlock(door);
+  const result = await unlock(door, path);
   show(door.id, result);
   if (result.ending === 'opened') {
     Vibration.vibrate(60);
@@ -43,4 +44,16 @@ export async function openDoor(door: Door): Promise<void> {
   const clear = (): void =>
     void (useAttempts.getState().byDoor[door.id] === result && show(door.id, undefined));
   setTimeout(clear, result.ending === 'opened' ? SHOWN_FOR.opened : SHOWN_FOR.failed);
+}
+
+/** The tap's eight seconds start at the answer. */
+export async function askThenOpen(door: Door): Promise<void> {
+  if (useAttempts.getState().byDoor[door.id]?.ending === 'pending') return;
+  const title = phrase(`Open ${door.name}?`, `打开${door.name}？`);
+  if (await confirm({ title, action: phrase('Open', '开门') })) await openDoor(door);
+}
+
+/** True when the failure on show is a refusal, which another way in would meet too. */
+export function useWasRefused(): boolean {
+  return useAttempts(({ failure }) => failure?.ending === 'refused');
 }

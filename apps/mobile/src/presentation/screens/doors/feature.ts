@@ -7,6 +7,7 @@ import { DoorGrid } from './DoorGrid';
 declare module '../../navigation/types' {
   interface Screens {
     DoorHistory: undefined;
+    ArrangeDoors: undefined;
   }
   interface Slots {
     /** Other ways in, offered when a door has not opened. */
@@ -17,6 +18,7 @@ declare module '../../navigation/types' {
 export const doors: AppFeature = {
   screens: {
     DoorHistory: lazy(() => import('./DoorHistoryPage')),
+    ArrangeDoors: lazy(() => import('./ArrangeDoorsPage')),
   },
   profileRows: [
     {

@@ -28,3 +28,20 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: jest.fn(async ({ service }) => entries.delete(service)),
   };
 });
+
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  types: {},
+  errorCodes: {},
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
+jest.mock('react-native-camera-kit', () => ({
+  __esModule: true,
+  default: {},
+  Camera: 'Camera',
+  CameraType: {},
+}));

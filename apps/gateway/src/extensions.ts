@@ -1,4 +1,6 @@
 import type { Gateway } from './gateway';
+import { readers } from './readers/extension';
+import { rosterUpkeep } from './roster/extension';
 import { health } from './health/extension';
 import { bluetooth } from './bluetooth/extension';
 import { holdOpen } from './hold-open/extension';
@@ -13,4 +15,4 @@ export interface RunningExtension {
 /** A job that a gateway does beside opening doors. Building one starts nothing. */
 export type Extension = (gateway: Gateway) => RunningExtension;
 
-export const extensions: Extension[] = [health, bluetooth, holdOpen];
+export const extensions: Extension[] = [rosterUpkeep, readers, health, bluetooth, holdOpen];

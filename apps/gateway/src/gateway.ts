@@ -1,3 +1,4 @@
+import type { AccessReason } from '@smart-community/core/doors/outcomes';
 import {
   HEARTBEAT_INTERVAL,
   type AttemptReport,
@@ -7,6 +8,9 @@ import type { Clock } from '@smart-community/core/time';
 import type { Logger } from 'pino';
 import { Doors } from './doors';
 import type { DriverFactory, OpenResult } from './drivers/driver';
+import { Entrance } from './entrance';
+import { DoorClock } from './roster/door-clock';
+import { Roster } from './roster/roster';
 import { extensions, type RunningExtension } from './extensions';
 import { Journal } from './journal';
 import type { Identity } from './pairing';
@@ -24,6 +28,14 @@ export interface GatewayOptions {
   simulatedDoors: SimulatedDoors;
 }
 
+interface Outcome {
+  reason: AccessReason;
+  /** The id was already taken, by any path, so nothing was pulsed now. */
+  isRepeat: boolean;
+}
+
+type Attempt = Omit<AttemptReport, 'reason'> & { refusal?: AccessReason | null };
+
 const reasonFor: Record<OpenResult, AttemptReport['reason']> = {
   accepted: 'opened',
   refused: 'device_refused',
@@ -37,9 +49,15 @@ export class Gateway {
   readonly journal: Journal;
   readonly serverTime: ServerTime;
   readonly log: Logger;
+  readonly roster: Roster;
+  readonly doorClock: DoorClock;
+  readonly entrance = new Entrance(this);
+  private readonly underWay = new Map<string, Promise<Outcome>>();
   private readonly extensions: RunningExtension[];
   private readonly unfinished = new Set<Promise<unknown>>();
-  private firstHeartbeat: Promise<void> = Promise.resolve();
+  private synchronized: Promise<void> = Promise.resolve();
+  /** This connection's first reading of the server's clock, which commands wait for. */
+  private firstReading: Promise<void> = Promise.resolve();
   private isReporting = false;
   private timer: NodeJS.Timeout | undefined;
 
@@ -50,7 +68,12 @@ export class Gateway {
     this.doors = new Doors(state, drivers, { simulatedDoors }, log);
     this.journal = new Journal(state, clock);
     this.serverTime = new ServerTime(clock);
-    this.uplink.onConnect(() => (this.firstHeartbeat = this.heartbeat()));
+    this.roster = new Roster(state);
+    this.doorClock = new DoorClock(clock, this.serverTime, this.roster);
+    this.uplink.onConnect(() => {
+      void this.heartbeat();
+      this.firstReading = this.synchronized.catch(() => {});
+    });
     this.uplink.on('doors:change', changes => this.doors.apply(changes));
     this.uplink.on('door:open', command => this.track(this.carryOut(command)));
     this.extensions = extensions.map(extend => extend(this));
@@ -67,14 +90,32 @@ export class Gateway {
     clearInterval(this.timer);
     for (const extension of this.extensions) await extension.stop?.();
     this.uplink.disconnect();
-    while (this.unfinished.size > 0) await Promise.all(this.unfinished);
+    await this.idle();
     this.doors.close();
+  }
+
+  async idle(): Promise<void> {
+    while (this.unfinished.size > 0) await Promise.all(this.unfinished);
   }
 
   /** Tells the server that this gateway lives, reads its clock, and sends what it has yet to hear. */
   async heartbeat(): Promise<void> {
     if (!this.uplink.isConnected) return;
-    await this.track(this.serverTime.synchronize(() => this.uplink.request('heartbeat', null)));
+    await this.track(this.greet());
+  }
+
+  /** Pulses at most once for an id, whatever path brings it, and records how it ended. */
+  async attempt(attempt: Attempt, timeLeft: () => number): Promise<Outcome> {
+    const first = this.underWay.get(attempt.attemptId);
+    if (first) return { ...(await first), isRepeat: true };
+    const outcome = this.pulseOnce(attempt, timeLeft).finally(() => this.underWay.delete(attempt.attemptId));
+    this.underWay.set(attempt.attemptId, outcome);
+    void this.track(outcome.then(() => this.report()));
+    return outcome;
+  }
+
+  private async greet(): Promise<void> {
+    await (this.synchronized = this.serverTime.synchronize(() => this.uplink.request('heartbeat', null)));
     void this.track(this.report().then(() => this.journal.forgetOld()));
     await Promise.all(
       this.extensions.map(extension => this.track(extension.onHeartbeat?.() ?? Promise.resolve())),
@@ -82,12 +123,18 @@ export class Gateway {
   }
 
   private async carryOut({ attemptId, doorId, deadline }: OpenCommand): Promise<void> {
-    await this.firstHeartbeat;
+    await this.firstReading;
     const timeLeft = (): number => deadline - this.serverTime.now();
-    if (timeLeft() <= 0 || !(await this.journal.claim(attemptId, doorId))) return;
-    const result = await this.doors.open(doorId, timeLeft);
-    await this.journal.settle({ attemptId, doorId, reason: reasonFor[result] });
-    await this.report();
+    if (timeLeft() > 0) await this.attempt({ attemptId, doorId }, timeLeft);
+  }
+
+  private async pulseOnce({ refusal, ...attempt }: Attempt, timeLeft: () => number): Promise<Outcome> {
+    const isFirst = await this.journal.claim({ ...attempt, reason: refusal ?? 'no_response' });
+    if (!isFirst) return { reason: this.journal.reasonOf(attempt.attemptId), isRepeat: true };
+    if (refusal) return { reason: refusal, isRepeat: false };
+    const reason = reasonFor[await this.doors.open(attempt.doorId, timeLeft)];
+    await this.journal.settle({ ...attempt, reason });
+    return { reason, isRepeat: false };
   }
 
   /** One message at a time, so that reports gather into batches under load. */
@@ -95,7 +142,12 @@ export class Gateway {
     if (this.isReporting) return;
     this.isReporting = true;
     try {
-      for (let reports; this.uplink.isConnected && (reports = this.journal.unreported()).length > 0;) {
+      for (
+        let reports;
+        this.uplink.isConnected &&
+        (reports = this.journal.unreported().filter(({ attemptId }) => !this.underWay.has(attemptId)))
+          .length > 0;
+      ) {
         await this.uplink.request('attempts:report', reports);
         await this.journal.markReported(reports);
       }

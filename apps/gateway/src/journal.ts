@@ -8,7 +8,10 @@ const REMEMBERED_FOR = DAY;
 
 /** The durable record of attempts: what stops a second pulse, and what the server has yet to hear. */
 export class Journal {
-  private readonly sql: Record<'claim' | 'settle' | 'markReported' | 'unreported' | 'forget', Statement>;
+  private readonly sql: Record<
+    'claim' | 'reason' | 'settle' | 'markReported' | 'unreported' | 'forget',
+    Statement
+  >;
   private batch: { changes: (() => unknown)[]; results: Promise<unknown[]> } | null = null;
 
   constructor(
@@ -16,20 +19,33 @@ export class Journal {
     private readonly clock: Clock,
   ) {
     this.sql = {
-      // Until its outcome is known, an attempt matches what the server already holds.
-      claim: state.prepare(`insert into attempts values (?, ?, 'no_response', 1, ?) on conflict do nothing`),
+      claim: state.prepare('insert into attempts values (?, ?, ?, ?, ?, ?) on conflict do nothing'),
+      reason: state.prepare('select reason from attempts where attemptId = ?').pluck(),
       settle: state.prepare('update attempts set reason = ?, reported = 0 where attemptId = ?'),
-      markReported: state.prepare('update attempts set reported = 1 where attemptId = ?'),
+      markReported: state.prepare('update attempts set reported = 1 where attemptId = ? and reason = ?'),
       unreported: state.prepare(
-        'select attemptId, doorId, reason from attempts where reported = 0 order by at limit ?',
+        `select attemptId, doorId, reason, entry from attempts where reported = 0 order by at limit ${MAX_REPORTS_PER_MESSAGE}`,
       ),
       forget: state.prepare('delete from attempts where reported = 1 and at < ?'),
     };
   }
 
   /** True, once it is on disk, for the first claim of an id. Only that caller may pulse. */
-  claim(attemptId: string, doorId: string): Promise<boolean> {
-    return this.commit(() => this.sql.claim.run(attemptId, doorId, this.clock.now()).changes === 1);
+  claim({ attemptId, doorId, reason, entry }: AttemptReport): Promise<boolean> {
+    // The server already holds its own command as unanswered. What began here must reach it even after a power cut.
+    const values = [
+      attemptId,
+      doorId,
+      reason,
+      entry ? 0 : 1,
+      this.clock.now(),
+      entry ? JSON.stringify(entry) : null,
+    ];
+    return this.commit(() => this.sql.claim.run(values).changes === 1);
+  }
+
+  reasonOf(attemptId: string): AttemptReport['reason'] {
+    return this.sql.reason.get(attemptId) as AttemptReport['reason'];
   }
 
   async settle({ attemptId, reason }: AttemptReport): Promise<void> {
@@ -37,11 +53,14 @@ export class Journal {
   }
 
   async markReported(reports: AttemptReport[]): Promise<void> {
-    await this.commit(() => reports.forEach(({ attemptId }) => this.sql.markReported.run(attemptId)));
+    await this.commit(() =>
+      reports.forEach(({ attemptId, reason }) => this.sql.markReported.run(attemptId, reason)),
+    );
   }
 
   unreported(): AttemptReport[] {
-    return this.sql.unreported.all(MAX_REPORTS_PER_MESSAGE) as AttemptReport[];
+    const rows = this.sql.unreported.all() as (Omit<AttemptReport, 'entry'> & { entry: string | null })[];
+    return rows.map(({ entry, ...report }) => (entry ? { ...report, entry: JSON.parse(entry) } : report));
   }
 
   async forgetOld(): Promise<void> {

@@ -10,10 +10,21 @@ const migrations = [
    create table doors (id text primary key, door text not null);
    create table attempts (
      attemptId text primary key, doorId text not null, reason text not null,
-     reported integer not null, at integer not null
+     reported integer not null, at integer not null, entry text
    );
    create index attempts_at on attempts (at);
-   create index attempts_unreported on attempts (at) where reported = 0;`,
+   create index attempts_unreported on attempts (at) where reported = 0;
+   create table people (userId text primary key, person text not null, copyId text not null);
+   create table keys (keyId text primary key, userId text not null);
+   create index keys_userId on keys (userId);
+   create table passes (
+     id text primary key, codeHash text not null, pinHash text not null,
+     validTo integer not null, pass text not null, copyId text not null
+   );
+   create index passes_codeHash on passes (codeHash);
+   create index passes_pinHash on passes (pinHash);
+   create index passes_validTo on passes (validTo);
+   create table facts (name text primary key, value text not null);`,
 ];
 
 /** Opens all that a gateway remembers. With no folder it is kept in memory. */

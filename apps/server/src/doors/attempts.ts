@@ -4,9 +4,14 @@ import {
   type AttemptReport,
   type OpenCommand,
 } from '@smart-community/core/gateways/protocol';
+import { MINUTE } from '@smart-community/core/time';
+import type { GatewayLink } from '../gateways/hub';
+import { storeLocalEntry } from './local-entries';
 import { prepared } from '../platform/database/prepared';
 import type { Row, Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
+
+const NEWS_LIFETIME = MINUTE;
 
 type EventRow = Row<'accessEvents'>;
 
@@ -19,7 +24,7 @@ declare module '../platform/cluster' {
 declare module '../platform/hooks' {
   interface HookPayloads {
     /** A controller acknowledged an opening. Runs once for each event. */
-    doorOpened: EventRow;
+    doorOpened: EventRow & { /** It happened during an outage, so it is no longer news. */ isLate: boolean };
   }
 }
 
@@ -50,8 +55,8 @@ export class Attempts {
 
   constructor(private readonly server: Pick<Server, 'gateways' | 'cluster' | 'store' | 'clock' | 'hooks'>) {
     const { gateways, cluster, store } = server;
-    gateways.answer('attempts:report', attemptReportsSchema, async ({ gatewayId }, reports) => {
-      await store.write(tx => this.record(tx, gatewayId, reports));
+    gateways.answer('attempts:report', attemptReportsSchema, async (link, reports) => {
+      await store.write(tx => this.record(tx, link, reports));
       return null;
     });
     cluster.on('attemptsSettled', settled => {
@@ -118,15 +123,26 @@ export class Attempts {
       .executeTakeFirstOrThrow();
   }
 
-  private async record(tx: Tx, gatewayId: string, reports: AttemptReport[]): Promise<void> {
+  private async record(tx: Tx, link: GatewayLink, reports: AttemptReport[]): Promise<void> {
     const settled: { id: string; reason: AccessReason }[] = [];
     for (const report of reports) {
-      const [event] = (
-        await settleEvent(tx, { ...report, gatewayId, result: outcomes[report.reason].result })
-      ).rows;
+      const event = report.entry
+        ? await storeLocalEntry(tx, link, report, report.entry)
+        : (
+            await settleEvent(tx, {
+              ...report,
+              gatewayId: link.gatewayId,
+              result: outcomes[report.reason].result,
+            })
+          ).rows[0];
       if (!event) continue;
       settled.push({ id: event.id, reason: event.reason });
-      if (event.result === 'ok') await this.server.hooks.run('doorOpened', tx, event);
+      if (event.result === 'ok')
+        await this.server.hooks.run(
+          'doorOpened',
+          tx,
+          Object.assign(event, { isLate: tx.now - event.at > NEWS_LIFETIME }),
+        );
     }
     if (settled.length > 0) tx.afterCommit(() => this.server.cluster.publish('attemptsSettled', settled));
   }

@@ -54,27 +54,42 @@ export interface DoorToOpen extends DoorRule {
   gatewayId: string;
 }
 
-const doorWithGroups = prepared((db, { id }: { id: string }) =>
-  db
-    .selectFrom('doors')
-    .select(['id', 'communityId', 'gatewayId', 'kind', isOccupied.as('occupied')])
-    .select(
-      sql<
-        string | null
-      >`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`.as('groups'),
-    )
-    .where('id', '=', id)
-    .where('retiredAt', 'is', null),
-);
+type RuleRow = Pick<Row<'doors'>, 'id' | 'communityId' | 'gatewayId' | 'kind' | 'hours' | 'isWayHome'> & {
+  timezone: string;
+  occupied: SqlBool;
+  groups: string | null;
+};
 
-/** A door with all that the access decision needs, in one query. It may be of any community. */
-export async function findDoorToOpen(db: Db, id: string): Promise<DoorToOpen | null> {
-  const [door] = (await doorWithGroups(db, { id })).rows;
-  if (!door) return null;
+/** Doors in service, with all that the access decision needs. */
+export function selectRules(db: Db): SelectQueryBuilder<Tables, 'doors' | 'communities', RuleRow> {
+  const groups = sql<
+    string | null
+  >`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`;
+  return db
+    .selectFrom('doors')
+    .innerJoin('communities', 'communities.id', 'doors.communityId')
+    .select(['doors.id', 'communityId', 'gatewayId', 'kind', 'hours', 'isWayHome', 'timezone'])
+    .select([isOccupied.as('occupied'), groups.as('groups')])
+    .where('retiredAt', 'is', null);
+}
+
+export function ruleOf({ kind, groups, occupied, hours, isWayHome, timezone }: RuleRow): DoorRule {
+  const hasHours = hours !== null && kind !== 'home' && !isWayHome;
   return {
-    ...door,
-    gatewayId: door.gatewayId!,
-    occupied: Boolean(door.occupied),
-    groups: door.groups?.split('\n') ?? [],
+    kind,
+    groups: groups?.split('\n') ?? [],
+    occupied: Boolean(occupied),
+    hours: hasHours ? JSON.parse(hours) : null,
+    timeZone: timezone,
   };
+}
+
+const doorById = prepared((db, { id }: { id: string }) => selectRules(db).where('doors.id', '=', id));
+
+/** The door may be of any community. */
+export async function findDoorToOpen(db: Db, id: string): Promise<DoorToOpen | null> {
+  const [door] = (await doorById(db, { id })).rows;
+  return door
+    ? Object.assign(ruleOf(door), { id, communityId: door.communityId, gatewayId: door.gatewayId! })
+    : null;
 }

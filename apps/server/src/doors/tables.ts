@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { DoorKind } from '@smart-community/core/doors/access';
 import type { AccessMethod, AccessReason, AccessResult } from '@smart-community/core/doors/outcomes';
 import {
@@ -28,6 +29,11 @@ declare module '../platform/database/store' {
       /** JSON `DeviceSettings`, secrets included. */
       settings: string;
       retiredAt: number | null;
+      /** JSON `WeeklyHours`. Null is always. */
+      hours: string | null;
+      isWayHome: Generated<Flag>;
+      /** JSON `Reader`. */
+      reader: Generated<string>;
     };
     /** Who a door admits. A row picks a unit, or a building and entrance, or (neither) every member. */
     doorGroups: {
@@ -69,6 +75,9 @@ export async function createDoorTables(db: AnyDb): Promise<void> {
     .addColumn('driver', 'text', required)
     .addColumn('settings', 'text', required)
     .addColumn('retiredAt', 'bigint')
+    .addColumn('hours', 'text')
+    .addColumn('isWayHome', 'integer', column => column.notNull().defaultTo(0))
+    .addColumn('reader', 'text', column => column.notNull().defaultTo('{"kind":"none"}'))
     .execute();
   await addIndex(db, 'doors', ['communityId', 'sortKey', 'id']);
   await addIndex(db, 'doors', ['communityId', 'deviceId'], 'unique');

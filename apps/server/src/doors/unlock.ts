@@ -50,7 +50,7 @@ export interface Tap {
 export async function unlockDoor(server: Server, caller: Caller, door: DoorToOpen, tap: Tap): Promise<void> {
   const { store, clock, limiter, attempts } = server;
   const now = clock.now();
-  const decision = decideAccess(door, doorRightsOf(caller));
+  const decision = decideAccess(door, doorRightsOf(caller), now);
   const deadline = deadlineOf(tap.tappedAt ?? now, now);
   limiter.spend(UNLOCKS_PER_PERSON, caller.userId);
   // Refused taps do not count against the door, or strangers could use its allowance up.

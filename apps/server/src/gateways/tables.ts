@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import {
   addIndex,
   communityTable,
@@ -21,6 +21,10 @@ declare module '../platform/database/store' {
       /** Each heartbeat moves this on. A dead server or gateway therefore lapses to offline. */
       onlineUntil: number;
       lastSeenAt: number | null;
+      /** It has confirmed every removal up to this time. */
+      rosterAt: Generated<number>;
+      offlineHours: Generated<number>;
+      clockFault: Generated<Flag>;
     };
   }
 }
@@ -35,6 +39,9 @@ export async function createGatewayTable(db: AnyDb): Promise<void> {
     .addColumn('connectionId', 'text')
     .addColumn('onlineUntil', 'bigint', required)
     .addColumn('lastSeenAt', 'bigint')
+    .addColumn('rosterAt', 'bigint', column => column.notNull().defaultTo(0))
+    .addColumn('offlineHours', 'integer', column => column.notNull().defaultTo(14 * 24))
+    .addColumn('clockFault', 'integer', column => column.notNull().defaultTo(0))
     .execute();
   await addIndex(db, 'gateways', ['communityId', 'id']);
   await sql`create unique index gateways_one_simulated on gateways ("communityId") where simulated = 1`.execute(

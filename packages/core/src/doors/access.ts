@@ -1,4 +1,5 @@
 import type { UnitAddress } from '../people/units';
+import { isWithinHours, type WeeklyHours } from '../weekly-hours';
 
 export const doorKinds = ['common', 'shared', 'home', 'staff'] as const;
 export type DoorKind = (typeof doorKinds)[number];
@@ -24,6 +25,9 @@ export interface DoorRule {
   groups: string[];
   /** True for a home door whose unit has a household. */
   occupied: boolean;
+  /** When members may open it. Null, as for a home or the way home, is always. */
+  hours: WeeklyHours | null;
+  timeZone: string;
 }
 
 export interface DoorRights {
@@ -54,11 +58,14 @@ export function rightsOf(homes: HomeRights[], isStaff: boolean): DoorRights {
 }
 
 export type AccessDecision =
-  { allowed: true; as: 'member' | 'staff' } | { allowed: false; reason: 'no_right' | 'occupied_home' };
+  | { allowed: true; as: 'member' | 'staff' }
+  | { allowed: false; reason: 'no_right' | 'occupied_home' | 'outside_hours' };
 
 /** The one decision on who may open what. The server and every gateway call it. */
-export function decideAccess(door: DoorRule, rights: DoorRights): AccessDecision {
-  if (rights.groups.some(group => door.groups.includes(group))) return { allowed: true, as: 'member' };
-  if (!rights.isStaff) return { allowed: false, reason: 'no_right' };
+export function decideAccess(door: DoorRule, rights: DoorRights, at: number): AccessDecision {
+  const isListed = rights.groups.some(group => door.groups.includes(group));
+  if (isListed && (!door.hours || isWithinHours(door.hours, at, door.timeZone)))
+    return { allowed: true, as: 'member' };
+  if (!rights.isStaff) return { allowed: false, reason: isListed ? 'outside_hours' : 'no_right' };
   return door.occupied ? { allowed: false, reason: 'occupied_home' } : { allowed: true, as: 'staff' };
 }

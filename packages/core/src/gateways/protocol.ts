@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { id } from '../api/fields';
 import type { DeviceSettings } from '../doors/drivers';
+import type { DoorRule } from '../doors/access';
+import { accessReasons } from '../doors/outcomes';
+import type { Reader } from '../doors/roster';
 import { SECOND } from '../time';
 
 /** The Socket.IO namespace that gateways dial, with `{key}` as the handshake's auth. */
@@ -15,6 +18,9 @@ export interface GatewayDoor {
   name: string;
   driver: string;
   settings: DeviceSettings;
+  rule: DoorRule;
+  bleId: string | null;
+  reader: Reader;
 }
 
 export interface DoorChanges {
@@ -31,10 +37,21 @@ export interface OpenCommand {
   deadline: number;
 }
 
+const localEntrySchema = z.object({
+  userId: id.nullable(),
+  passId: id.nullable(),
+  method: z.enum(['ble', 'code']),
+  at: z.int().min(0),
+  staffMaySee: z.boolean(),
+});
+/** An attempt that began at the door, which the server may not know of. */
+export type LocalEntry = z.output<typeof localEntrySchema>;
+
 export const attemptReportSchema = z.object({
   attemptId: id,
   doorId: id,
-  reason: z.enum(['opened', 'device_refused', 'no_response']),
+  reason: z.enum(accessReasons),
+  entry: localEntrySchema.optional(),
 });
 export type AttemptReport = z.output<typeof attemptReportSchema>;
 export const attemptReportsSchema = z.array(attemptReportSchema).max(MAX_REPORTS_PER_MESSAGE);

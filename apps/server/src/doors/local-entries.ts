@@ -1,0 +1,65 @@
+import { outcomes } from '@smart-community/core/doors/outcomes';
+import type { AttemptReport, LocalEntry } from '@smart-community/core/gateways/protocol';
+import type { GatewayLink } from '../gateways/hub';
+import { flag, type Row, type Tx } from '../platform/database/store';
+
+/**
+ * Stores what a gateway decided by itself, at its real time. A second upload changes nothing, and an
+ * opening by Bluetooth corrects the same tap's failure by network. Answers the row if it changed.
+ */
+export async function storeLocalEntry(
+  tx: Tx,
+  { gatewayId, communityId }: GatewayLink,
+  { attemptId: id, doorId, reason }: AttemptReport,
+  entry: LocalEntry,
+): Promise<Row<'accessEvents'> | undefined> {
+  // A door retired during an outage has no gateway, and its entries still count.
+  const door = await tx
+    .selectFrom('doors')
+    .select('id')
+    .where(where =>
+      where
+        .and({ id: doorId, communityId })
+        .and(where('gatewayId', '=', gatewayId).or('gatewayId', 'is', null)),
+    )
+    .executeTakeFirst();
+  if (!door) return undefined;
+  const member =
+    entry.userId &&
+    (await tx
+      .selectFrom('memberships')
+      .select('userId')
+      .where('userId', '=', entry.userId)
+      .where('communityId', '=', communityId)
+      .executeTakeFirst());
+  const pass =
+    entry.passId &&
+    (await tx
+      .selectFrom('passes')
+      .select('id')
+      .where('id', '=', entry.passId)
+      .where('communityId', '=', communityId)
+      .executeTakeFirst());
+  const who = { userId: member ? member.userId : null, passId: pass ? pass.id : null };
+  const outcome = { reason, result: outcomes[reason].result, method: entry.method, pendingUntil: 0 };
+  return tx
+    .insertInto('accessEvents')
+    .values({
+      id,
+      communityId,
+      doorId,
+      ...who,
+      ...outcome,
+      staffMaySee: flag(entry.staffMaySee),
+      at: Math.min(entry.at, tx.now),
+    })
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet(outcome)
+        .where('accessEvents.doorId', '=', doorId)
+        .where('accessEvents.result', 'in', reason === 'opened' ? ['fail', 'denied'] : ['fail']),
+    )
+    .returningAll()
+    .executeTakeFirst();
+}

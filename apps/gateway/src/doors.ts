@@ -1,49 +1,24 @@
+import type { Finding } from '@smart-community/core/doors/health-api';
 import type { DoorChanges, GatewayDoor } from '@smart-community/core/gateways/protocol';
 import type { Logger } from 'pino';
-import type { Driver, DriverContext, DriverFactory, OpenResult } from './drivers/driver';
+import { Controller } from './drivers/controller';
+import type { DriverContext, DriverFactory, OpenResult } from './drivers/driver';
+import { SharedLinks } from './drivers/shared-links';
 import type { State } from './state';
-
-/** One door's controller, which takes one request at a time. */
-class Controller {
-  private queue: Promise<OpenResult> = Promise.resolve('unknown');
-
-  constructor(
-    readonly stored: string,
-    readonly driver: Driver | undefined,
-    private readonly log: Logger,
-  ) {}
-
-  open(timeLeft: () => number): Promise<OpenResult> {
-    return (this.queue = this.queue.then(() => this.pulse(timeLeft())));
-  }
-
-  private async pulse(timeLeft: number): Promise<OpenResult> {
-    if (!this.driver) return 'refused';
-    // Judged last of all, since the wait for the disk and the queue counts too.
-    if (timeLeft <= 0) return 'unknown';
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), timeLeft);
-    try {
-      return await this.driver.open(deadline.signal);
-    } catch (err) {
-      this.log.error({ err }, 'A driver failed');
-      return 'unknown';
-    } finally {
-      clearTimeout(timer);
-    }
-  }
-}
 
 /** The doors that the server has given this gateway, kept across restarts. */
 export class Doors {
   private readonly controllers = new Map<string, Controller>();
+  private readonly listeners: (() => void)[] = [];
+  private readonly context: DriverContext;
 
   constructor(
     private readonly state: State,
     private readonly drivers: Record<string, DriverFactory>,
-    private readonly context: DriverContext,
+    context: Omit<DriverContext, 'links'>,
     private readonly log: Logger,
   ) {
+    this.context = { ...context, links: new SharedLinks() };
     for (const stored of state.prepare<[], string>('select door from doors').pluck().all())
       this.install(stored);
   }
@@ -69,18 +44,40 @@ export class Doors {
       for (const id of gone) remove.run(id);
       for (const entry of changed) put.run(entry);
     })();
+    for (const listener of this.listeners) listener();
+  }
+
+  all(): Controller[] {
+    return [...this.controllers.values()];
+  }
+
+  onChange(listener: () => void): void {
+    this.listeners.push(listener);
+  }
+
+  /** Looks once at a controller that need not be installed. A rejected password gets one more try. */
+  async check(door: GatewayDoor): Promise<Finding> {
+    const controller = this.build(JSON.stringify(door));
+    try {
+      controller.driver?.forgive?.();
+      const { trouble, contact } = await controller.look();
+      return { trouble, contact };
+    } finally {
+      controller.driver?.close?.();
+    }
   }
 
   close(): void {
     for (const id of [...this.controllers.keys()]) this.uninstall(id);
   }
 
+  private build(stored: string): Controller {
+    return new Controller(stored, door => this.drivers[door.driver]?.(door, this.context), this.log);
+  }
+
   private install(stored: string): void {
-    const door = JSON.parse(stored) as GatewayDoor;
-    const driver = this.drivers[door.driver]?.(door, this.context);
-    if (!driver)
-      this.log.error({ door: door.name, driver: door.driver }, 'This gateway has no such driver. Upgrade it');
-    this.controllers.set(door.id, new Controller(stored, driver, this.log));
+    const controller = this.build(stored);
+    this.controllers.set(controller.door.id, controller);
   }
 
   private uninstall(id: string): void {

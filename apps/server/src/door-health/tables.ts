@@ -1,4 +1,4 @@
-import type { DoorAlarm, DoorContact } from '@smart-community/core/doors/health';
+import type { DoorAlarm, DoorContact, DoorTrouble } from '@smart-community/core/doors/health';
 import { addIndex, refersTo, required, type AnyDb } from '../platform/database/migrations';
 
 declare module '../platform/database/store' {
@@ -14,8 +14,8 @@ declare module '../platform/database/store' {
       since: number;
       /** When the controller last answered. */
       lastSeenAt: number | null;
-      /** Why the door is offline, as a code. */
-      trouble: string | null;
+      /** Why the door is offline. */
+      trouble: DoorTrouble | null;
     };
   }
 }

@@ -1,16 +1,33 @@
 import { problems } from '@smart-community/core/api/problem';
+import type { Door } from '@smart-community/core/doors/api';
 import { brands, SIMULATED, type DeviceSettings } from '@smart-community/core/doors/drivers';
 import { doorRegistryApi, type DoorInput, type RegisteredDoor } from '@smart-community/core/doors/registry';
 import { idOfRequest } from '@smart-community/core/ids';
 import { phrase } from '@smart-community/core/phrase';
+import { sql, type SqlBool } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { ensureSimulatedGateway } from '../gateways/simulated';
 import { anyContains, fetchPage } from '../platform/database/paging';
 import type { Db, Row } from '../platform/database/store';
 import type { Server } from '../platform/server';
-import { isOccupied, presentDoor, selectDoors } from './queries';
+import { isOccupied, presentDoor, selectDoors, type ListedDoor } from './queries';
 import { retireDoor, saveDoor } from './save-door';
+
+const isControllerDown = sql<SqlBool>`exists (
+  select 1 from "doorHealth" where "doorId" = doors.id and alarm = 'offline' and trouble <> 'gateway')`.as(
+  'isControllerDown',
+);
+
+/** To staff a door is online only if its controller answers too. */
+function presentToStaff(
+  row: ListedDoor & { isControllerDown: SqlBool },
+  now: number,
+  unitIds?: string[],
+): Door {
+  const door = presentDoor(row, now, unitIds);
+  return { ...door, online: door.online && !row.isControllerDown };
+}
 
 function findDoor(db: Db, communityId: string, id: string): Promise<Row<'doors'> | undefined> {
   return db
@@ -30,7 +47,7 @@ export async function getDoor(db: Db, communityId: string, id: string): Promise<
 
 async function describeDoor(db: Db, communityId: string, id: string, now: number): Promise<RegisteredDoor> {
   const door = await selectDoors(db, communityId)
-    .select(['gateways.id as gatewayId', 'settings', isOccupied.as('occupied')])
+    .select(['gateways.id as gatewayId', 'settings', isOccupied.as('occupied'), isControllerDown])
     .where('doors.id', '=', id)
     .executeTakeFirstOrThrow(problems.notFound);
   const groups = db.selectFrom('doorGroups').where('doorId', '=', id);
@@ -47,7 +64,7 @@ async function describeDoor(db: Db, communityId: string, id: string, now: number
     .execute();
   const settings = Object.entries(JSON.parse(door.settings) as DeviceSettings);
   return {
-    ...presentDoor(
+    ...presentToStaff(
       door,
       now,
       units.map(unit => unit.id),
@@ -61,18 +78,22 @@ async function describeDoor(db: Db, communityId: string, id: string, now: number
   };
 }
 
+export async function gatewayFor(
+  server: Server,
+  communityId: string,
+  { gatewayId, driver }: Pick<DoorInput, 'gatewayId' | 'driver'>,
+): Promise<string> {
+  return gatewayId ?? (driver === SIMULATED ? ensureSimulatedGateway(server, communityId) : '');
+}
+
 export function addRegistryRoutes(server: Server): void {
   const { router, store, clock } = server;
 
-  async function gatewayFor(communityId: string, { gatewayId, driver }: DoorInput): Promise<string> {
-    return gatewayId ?? (driver === SIMULATED ? ensureSimulatedGateway(server, communityId) : '');
-  }
-
   router.add(doorRegistryApi.list, ({ caller, query }) => {
-    let doors = selectDoors(store.read, caller.communityId);
+    let doors = selectDoors(store.read, caller.communityId).select(isControllerDown);
     if (query.search) doors = doors.where(anyContains(['doors.name'], query.search));
     return fetchPage(doors, { by: ['sortKey', 'doors.id'], direction: 'asc' }, query, door =>
-      presentDoor(door, clock.now()),
+      presentToStaff(door, clock.now()),
     );
   });
 
@@ -83,7 +104,7 @@ export function addRegistryRoutes(server: Server): void {
   router.add(doorRegistryApi.create, async ({ caller, body }) => {
     const { communityId } = caller;
     const id = body.requestId ? idOfRequest(caller.userId, `door ${communityId} ${body.requestId}`) : newId();
-    const gatewayId = await gatewayFor(communityId, body);
+    const gatewayId = await gatewayFor(server, communityId, body);
     return store.write(async tx => {
       await saveDoor(
         server,
@@ -98,7 +119,7 @@ export function addRegistryRoutes(server: Server): void {
 
   router.add(doorRegistryApi.update, async ({ caller, params: { id }, body }) => {
     const { communityId } = caller;
-    const gatewayId = await gatewayFor(communityId, body);
+    const gatewayId = await gatewayFor(server, communityId, body);
     return store.write(async tx => {
       await saveDoor(server, tx, { ...body, id, communityId, gatewayId }, await getDoor(tx, communityId, id));
       await audit(tx, caller, phrase(`Changed door ${body.name}`, `修改了门禁“${body.name}”`));

@@ -2,18 +2,15 @@ import { problems } from '@smart-community/core/api/problem';
 import { communityApi } from '@smart-community/core/communities/api';
 import { accessGroups, type DoorKind } from '@smart-community/core/doors/access';
 import { doorApi } from '@smart-community/core/doors/api';
-import { brands, SIMULATED, type DeviceSettings } from '@smart-community/core/doors/drivers';
 import { doorRegistryApi, doorRegistryProblems, type DoorInput } from '@smart-community/core/doors/registry';
 import { naturalKey } from '@smart-community/core/natural-key';
 import { phrase } from '@smart-community/core/phrase';
-import { z } from 'zod';
 import { notifyHousehold } from '../inbox/notify';
 import { inSlices } from '../platform/database/paging';
 import { isUniqueViolation, refuseOn, type Row, type Tx } from '../platform/database/store';
-import { parseInput } from '../platform/http/router';
 import { rooms } from '../platform/live';
-import { fingerprint } from '../platform/secrets';
 import type { Server } from '../platform/server';
+import { resolveController } from './controller-settings';
 
 type DoorRow = Row<'doors'>;
 
@@ -33,32 +30,6 @@ export type DoorDetails = Omit<DoorInput, 'requestId' | 'gatewayId'> & {
 /** Homes last, then by name, with 2 before 10. */
 export function doorSortKey(kind: DoorKind, name: string): string {
   return (kind === 'home' ? 'B' : 'A') + naturalKey(name);
-}
-
-async function checkGateway(tx: Tx, { communityId, gatewayId, driver }: DoorDetails): Promise<void> {
-  const gateway = await tx
-    .selectFrom('gateways')
-    .select('simulated')
-    .where('communityId', '=', communityId)
-    .where('id', '=', gatewayId)
-    .executeTakeFirst();
-  // The built-in gateway runs inside the server, which never calls a device's address.
-  if (!gateway || (gateway.simulated && driver !== SIMULATED)) {
-    throw problems.invalid(
-      'gatewayId',
-      phrase('Choose a gateway on the same network as the controller', '请选择与控制器在同一网络的网关'),
-    );
-  }
-}
-
-function settingsOf({ driver, settings }: DoorDetails, before: DoorRow | undefined): DeviceSettings {
-  const brand = brands[driver]!;
-  const stored = before?.driver === driver ? (JSON.parse(before.settings) as DeviceSettings) : {};
-  const keptSecrets = Object.fromEntries(
-    Object.entries(stored).filter(([name]) => brand.secrets.includes(name)),
-  );
-  return parseInput(z.object({ settings: brand.settings }), { settings: { ...keptSecrets, ...settings } })
-    .settings;
 }
 
 async function replaceGroups(
@@ -134,13 +105,12 @@ export async function saveDoor(
   before?: DoorRow,
 ): Promise<DoorRow> {
   const { id, communityId, name, kind, gatewayId, driver } = details;
-  await checkGateway(tx, details);
-  const settings = settingsOf(details, before);
+  const { settings, deviceId } = await resolveController(tx, details, before);
   const fields = {
     ...{ name, kind, gatewayId, driver },
     sortKey: doorSortKey(kind, name),
     settings: JSON.stringify(settings),
-    deviceId: fingerprint(`${gatewayId} ${brands[driver]!.relayOf(settings, id)}`).slice(0, 16),
+    deviceId,
   };
   const write = before
     ? tx.updateTable('doors').set(fields).where('id', '=', id)

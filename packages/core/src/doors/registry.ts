@@ -7,7 +7,7 @@ import { buildingName, entranceName, unitAddressSchema } from '../people/units';
 import { phrase, type Phrase } from '../phrase';
 import { doorKinds, type DoorKind } from './access';
 import { doorSchema } from './api';
-import { brands, deviceSettingsSchema } from './drivers';
+import { brands, checkSettings, deviceSettingsSchema } from './drivers';
 
 export const doorKindNames: Record<DoorKind, Phrase> = {
   common: phrase('Common', '公共门'),
@@ -27,6 +27,14 @@ export const registeredDoorSchema = doorSchema.extend({
 });
 export type RegisteredDoor = z.output<typeof registeredDoorSchema>;
 
+export const controllerFields = {
+  /** Left out, a simulated door uses the server's own simulated gateway. */
+  gatewayId: id.nullable().default(null),
+  driver: text(40).refine(name => Object.keys(brands).includes(name), because('Unknown brand', '未知的品牌')),
+  /** On a change, a blank secret keeps its stored value, unless the address or the gateway changes. */
+  settings: deviceSettingsSchema.default({}),
+};
+
 export const doorInput = z
   .object({
     requestId,
@@ -37,15 +45,9 @@ export const doorInput = z
       .array(z.object({ building: buildingName, entrance: entranceName.default('') }))
       .max(500)
       .default([]),
-    /** Left out, a simulated door uses the server's own simulated gateway. */
-    gatewayId: id.nullable().default(null),
-    driver: text(40).refine(
-      name => Object.keys(brands).includes(name),
-      because('Unknown brand', '未知的品牌'),
-    ),
-    /** On a change, a secret that is left out keeps its stored value. */
-    settings: deviceSettingsSchema.default({}),
+    ...controllerFields,
   })
+  .superRefine(checkSettings)
   .superRefine(({ kind, unitIds, buildings }, context) => {
     if (kind === 'home' && (unitIds.length !== 1 || buildings.length > 0)) {
       refuse(context, phrase('A home door belongs to exactly one unit', '入户门须对应一套房屋'), ['unitIds']);

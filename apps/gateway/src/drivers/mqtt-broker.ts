@@ -2,12 +2,14 @@ import type { MqttClient } from 'mqtt';
 import { randomBytes } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import type { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Trouble, type DriverContext } from './driver';
 import type { Link } from './shared-links';
 import { abandon, dial } from './sockets';
 import { awaitReply, checkDeadline } from './waiting';
 
 const KEEPALIVE_SECONDS = 15;
+const HANG_UP_PAUSE = 100;
 /** The CONNACK codes for a bad password and for no authorisation. */
 const REJECTIONS: unknown[] = [4, 5];
 
@@ -154,7 +156,11 @@ class Broker implements Link {
     client.on('error', () => socket.destroy());
     const session = new BrokerSession(client, socket);
     try {
-      await once(client as unknown as EventEmitter, 'connect', { signal: deadline });
+      // A refusal's code is read a moment after the broker hangs up.
+      const hangUp = once(socket, 'close')
+        .then(() => sleep(HANG_UP_PAUSE))
+        .then(() => Promise.reject(new Error('The broker hung up')));
+      await Promise.race([once(client as unknown as EventEmitter, 'connect', { signal: deadline }), hangUp]);
       if (this.isClosed) throw new Error('The door was removed');
       return (this.current = session);
     } catch (error) {

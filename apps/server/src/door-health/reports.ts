@@ -29,7 +29,7 @@ async function applyReports(
   const doors = await tx
     .selectFrom('doors')
     .innerJoin('communities', 'communities.id', 'doors.communityId')
-    .select(['doors.id', 'doors.name', 'kind', 'timeZone'])
+    .select(['doors.id', 'doors.name', 'kind', 'timezone as timeZone'])
     .where('gatewayId', '=', gatewayId)
     .where('doors.id', 'in', ids)
     .execute();

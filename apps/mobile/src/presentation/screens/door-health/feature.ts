@@ -1,3 +1,23 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const doorHealth: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    DoorAlarms: undefined;
+  }
+}
+
+export const doorHealth: AppFeature = {
+  screens: { DoorAlarms: lazy(() => import('./DoorAlarmsPage')) },
+  manageRows: [
+    {
+      screen: 'DoorAlarms',
+      label: phrase('Door alarms', '门禁报警'),
+      icon: 'warning',
+      access: 'doors.watch',
+      order: 22,
+      group: 'doors',
+    },
+  ],
+};

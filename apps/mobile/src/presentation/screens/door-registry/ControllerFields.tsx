@@ -1,20 +1,55 @@
-import { brands } from '@smart-community/core/doors/drivers';
+import { brands, initialSettings, SIMULATED, type DeviceSettings } from '@smart-community/core/doors/drivers';
+import type { RegisteredDoor } from '@smart-community/core/doors/registry';
 import { gatewayApi } from '@smart-community/core/gateways/api';
 import { phrase } from '@smart-community/core/phrase';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ActionButton } from '../../components/Buttons';
 import { ChoiceField } from '../../components/forms/Fields';
+import { Callout } from '../../components/Tag';
 import type { Form } from '../../hooks/form';
 import { useList } from '../../hooks/replies';
+import { useGo } from '../../navigation/types';
 import { builtInName } from '../gateways/presence';
 import type { DoorValues } from './AudienceFields';
+import { BrandFields } from './BrandFields';
+import { ConnectionTest } from './ConnectionTest';
 
-/** Which controller drives the door, and through which gateway. */
-export function ControllerFields({ form }: { form: Form<DoorValues> }): ReactElement {
-  const gateways = useList(gatewayApi.list, { all: true }).data ?? [];
-  const builtIn = gateways.find(({ id, simulated }) => simulated && id === form.getValues('gatewayId'));
-  const onSite = gateways
+export function settingsToEdit(driver: string, door: RegisteredDoor | undefined): DeviceSettings {
+  return { ...initialSettings(driver), ...(door?.driver === driver && door.settings) };
+}
+
+interface ControllerFieldsProps {
+  form: Form<DoorValues>;
+  door: RegisteredDoor | undefined;
+}
+
+/** Which controller drives the door, through which gateway, and how to reach it. */
+export function ControllerFields({ form, door }: ControllerFieldsProps): ReactElement {
+  const go = useGo();
+  const { control, setValue, clearErrors } = form;
+  const [driver, gatewayId, settings] = useWatch({ control, name: ['driver', 'gatewayId', 'settings'] });
+  const gateways = useList(gatewayApi.list, { all: true }).data;
+  const onSite = (gateways ?? [])
     .filter(({ simulated }) => !simulated)
     .map(({ id, name }) => ({ value: id, label: name }));
+  const builtIn = gateways?.find(({ id, simulated }) => simulated && id === gatewayId);
+  const isReal = driver !== SIMULATED;
+  const advice = brands[driver]?.advice;
+
+  const shownDriver = useRef(driver);
+  useEffect(() => {
+    if (shownDriver.current === driver) return;
+    shownDriver.current = driver;
+    setValue('settings', settingsToEdit(driver, door));
+    clearErrors('settings');
+  }, [driver, door, setValue, clearErrors]);
+
+  const onlyChoice = isReal && onSite.length === 1 && (!gatewayId || builtIn) ? onSite[0]?.value : undefined;
+  useEffect(() => {
+    if (onlyChoice) setValue('gatewayId', onlyChoice);
+  }, [onlyChoice, setValue]);
+
   return (
     <>
       <ChoiceField
@@ -27,8 +62,33 @@ export function ControllerFields({ form }: { form: Form<DoorValues> }): ReactEle
         form={form}
         name="gatewayId"
         label={phrase('Gateway', '网关')}
-        options={[{ value: builtIn?.id ?? null, label: builtInName }, ...onSite]}
+        options={isReal ? onSite : [{ value: builtIn?.id ?? null, label: builtInName }, ...onSite]}
       />
+      {isReal && gateways && onSite.length === 0 && (
+        <Callout
+          tone="caution"
+          words={phrase(
+            'A real controller needs a gateway on its network.',
+            '真实控制器需要同一网络中的网关。',
+          )}
+        >
+          <ActionButton
+            variant="outline"
+            compact
+            label={phrase('Set up a gateway', '设置网关')}
+            onPress={() => go.navigate('Gateways')}
+          />
+        </Callout>
+      )}
+      {advice && <Callout words={advice} />}
+      <BrandFields key={driver} form={form} driver={driver} keepsSecrets={door?.driver === driver} />
+      {isReal && (
+        <ConnectionTest
+          doorId={door?.id}
+          controller={{ driver, gatewayId, settings }}
+          isValid={() => form.trigger('settings')}
+        />
+      )}
     </>
   );
 }

@@ -10,22 +10,24 @@ import { Callout } from '../../components/Tag';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 import { AudienceFields, type DoorValues } from './AudienceFields';
-import { ControllerFields } from './ControllerFields';
+import { ControllerFields, settingsToEdit } from './ControllerFields';
 
 export default function DoorEditorPage({ door }: Screens['DoorEditor']): ReactElement {
   const go = useGo();
   const form = useApiForm<DoorValues, RegisteredDoor>({
     schema: doorInput,
-    defaults: door ?? {
-      name: '',
-      kind: 'common',
-      units: [],
-      unitIds: [],
-      buildings: [],
-      gatewayId: null,
-      driver: SIMULATED,
-      settings: {},
-    },
+    defaults: door
+      ? { ...door, settings: settingsToEdit(door.driver, door) }
+      : {
+          name: '',
+          kind: 'common',
+          units: [],
+          unitIds: [],
+          buildings: [],
+          gatewayId: null,
+          driver: SIMULATED,
+          settings: {},
+        },
     draft: `door.${door?.id ?? 'new'}`,
     secret: ['settings'],
     send(values, requestId) {
@@ -62,7 +64,7 @@ export default function DoorEditorPage({ door }: Screens['DoorEditor']): ReactEl
         <AudienceFields form={form} />
       </Panel>
       <Panel>
-        <ControllerFields form={form} />
+        <ControllerFields form={form} door={door} />
       </Panel>
     </Page>
   );

@@ -1,4 +1,5 @@
 import { brands } from '@smart-community/core/doors/drivers';
+import { doorHealthApi } from '@smart-community/core/doors/health-api';
 import { doorKindNames, doorRegistryApi, type RegisteredDoor } from '@smart-community/core/doors/registry';
 import { buildingLabel, unitLabel } from '@smart-community/core/people/units';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
@@ -15,9 +16,11 @@ import { useReply } from '../../hooks/replies';
 import { Slot } from '../../navigation/registry';
 import { useGo, type Screens } from '../../navigation/types';
 import { showToast } from '../../stores/feedback';
+import { HealthRow } from '../door-health/HealthRow';
 import { doorIcons } from '../doors/door-icons';
 import { presenceTag } from '../gateways/presence';
 import { kindHints } from './AudienceFields';
+import { ConnectionTest } from './ConnectionTest';
 
 function audienceOf({ kind, units, buildings }: RegisteredDoor): Phrase {
   const picks = [
@@ -28,6 +31,12 @@ function audienceOf({ kind, units, buildings }: RegisteredDoor): Phrase {
   return kind === 'shared'
     ? phrase('No units are listed, so only staff can open it.', '未指定房屋，仅员工可开门。')
     : kindHints[kind];
+}
+
+function ControllerRow({ door }: { door: RegisteredDoor }): ReactElement {
+  const health = useReply(doorHealthApi.get, { params: { id: door.id }, stored: false }).data;
+  const row = { icon: 'memory', title: brands[door.driver]?.name ?? door.driver } as const;
+  return health ? <HealthRow {...row} health={health} /> : <Row {...row} tag={presenceTag(door.online)} />;
 }
 
 function TestOpen({ door }: { door: RegisteredDoor }): ReactElement {
@@ -88,12 +97,9 @@ export default function DoorSetupPage(params: Screens['DoorSetup']): ReactElemen
           <>
             <RowGroup>
               <Row icon={doorIcons[door.kind]} title={doorKindNames[door.kind]} detail={audienceOf(door)} />
-              <Row
-                icon="memory"
-                title={brands[door.driver]?.name ?? door.driver}
-                tag={presenceTag(door.online)}
-              />
+              <ControllerRow door={door} />
             </RowGroup>
+            {!door.simulated && <ConnectionTest doorId={door.id} controller={door} />}
             <TestOpen door={door} />
             <Slot name="doorSetup" props={{ door }} />
             <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />

@@ -18,18 +18,25 @@ export interface Outgoing {
   serverUrl?: string;
 }
 
+/** The last JSON reply that came with an ETag, by address. The server sends 304 while it still holds. */
+const tagged = new Map<string, { tag: string; reply: unknown }>();
+
 /** One request, with no retry. Anything but a 2xx reply from our server is thrown as an `ApiFailure`. */
 export async function send(route: Route, request: Outgoing, accessToken?: string): Promise<unknown> {
   const settings = useSettings.getState();
   const { body, upload, serverUrl = settings.serverUrl, communityId = settings.communityId } = request;
   const { timeout = upload || route.reply === 'file' ? 2 * MINUTE : 20 * SECOND } = request;
+  const url = serverUrl + urlOf(route, request as object);
+  const address = `${route.method} ${url} ${communityId}`;
+  const known = tagged.get(address);
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeout);
   try {
-    const response = await fetch(serverUrl + urlOf(route, request as object), {
+    const response = await fetch(url, {
       method: route.method,
       headers: {
         'accept-language': settings.language,
+        ...(known && { 'if-none-match': known.tag }),
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         ...(accessToken && communityId && { [COMMUNITY_HEADER]: communityId }),
         ...(upload
@@ -45,9 +52,15 @@ export async function send(route: Route, request: Outgoing, accessToken?: string
     // Without it, the answer is a proxy's or a Wi-Fi login page's.
     if (!serverTime) throw noConnection();
     noteServerTime(Number(serverTime));
+    if (known && response.status === 304) {
+      noteOnline(true);
+      return known.reply;
+    }
     const reply = await (response.ok && route.reply === 'file' ? response.blob() : response.json());
     noteOnline(true);
     if (!response.ok) throw new ApiFailure(response.status, reply.code, reply.message, reply.field);
+    const tag = response.headers.get('etag');
+    if (tag && route.reply !== 'file') tagged.set(address, { tag, reply });
     return reply;
   } catch (error) {
     if (error instanceof ApiFailure && error.status > 0) throw error;

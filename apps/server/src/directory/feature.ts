@@ -1,3 +1,19 @@
 import type { Feature } from '../platform/server';
+import { addListRoute } from './list';
+import { addLobbySheetRoute } from './lobby-sheet';
+import { addManageRoutes } from './manage';
+import { addCheckReminders } from './reminders';
+import { addReportRoutes } from './reports';
+import { createDirectoryTables } from './tables';
 
-export const directory: Feature = { migrations: {}, tables: {}, register() {} };
+export const directory: Feature = {
+  migrations: { '0170-service-phones': createDirectoryTables },
+  tables: { servicePhones: 'none', servicePhoneReports: { by: 'userId', onDeletion: 'erase' } },
+  register(server) {
+    addListRoute(server);
+    addManageRoutes(server);
+    addReportRoutes(server);
+    addLobbySheetRoute(server);
+    addCheckReminders(server);
+  },
+};

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, instantInput, requestId } from '../api/fields';
+import { calendarDate, id, instant, instantInput, requestId } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { problem } from '../api/problem';
 import { route } from '../api/route';
@@ -28,12 +28,27 @@ export const accessEventSchema = z.object({
   userId: id.nullable(),
   userName: z.string().nullable(),
   passId: id.nullable(),
+  /** Null too once the host has deleted their account. */
+  visitorName: z.string().nullable(),
+  /** Whom a member of staff opened for. */
+  openedFor: z.string().nullable(),
   method: z.enum(accessMethods),
   result: z.enum(accessResults),
   reason: z.enum(accessReasons),
   at: instant,
 });
 export type AccessEvent = z.output<typeof accessEventSchema>;
+
+export const eventFilter = z.object({
+  doorId: id.optional(),
+  /** Also matches their visitors, and doors that staff opened for them. */
+  userId: id.optional(),
+  result: z.enum(accessResults).optional(),
+  /** The first and last day, in the community's time zone. */
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+});
+export type EventFilter = z.output<typeof eventFilter>;
 
 export const doorApi = {
   mine: route({
@@ -57,9 +72,9 @@ export const doorApi = {
   events: route({
     method: 'GET',
     path: '/access-events',
-    summary: 'Door history, newest first: the caller’s own, or for staff the community’s except use of homes',
+    summary: 'Door history, newest first: the caller’s and their visitors’, or for staff the community’s except use of homes',
     access: 'member',
-    query: pageQuery.extend({ doorId: id.optional(), mine: z.stringbool().optional() }),
+    query: pageQuery.extend({ ...eventFilter.shape, mine: z.stringbool().optional() }),
     reply: pageOf(accessEventSchema),
   }),
 };

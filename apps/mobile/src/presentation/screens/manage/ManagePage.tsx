@@ -1,13 +1,15 @@
 import { communityApi } from '@smart-community/core/communities/api';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
-import { Grid, Panel, Section } from '../../components/Layout';
-import { Page } from '../../components/Page';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Grid, Panel, Section, Stack } from '../../components/Layout';
+import { column, Frame, usePullToRefresh } from '../../components/Page';
 import { RowGroup } from '../../components/Rows';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { space } from '../../constants/theme';
 import { useMay } from '../../hooks/account';
+import { useLayout } from '../../hooks/appearance';
 import { useReply } from '../../hooks/replies';
 import { EntryRow, Slot, useOffered } from '../../navigation/registry';
 import { useGo, type ManageGroup } from '../../navigation/types';
@@ -52,10 +54,14 @@ export default function ManagePage(): ReactElement {
   const go = useGo();
   const may = useMay();
   const overview = useReply(communityApi.overview);
+  const { isDesk, isLargeText } = useLayout();
+  const hasTwoColumns = isDesk && !isLargeText;
   const counts = overview.data;
   const rows = useOffered(({ manageRows }) => manageRows);
   return (
-    <Page title={phrase('Manage', '管理')} reply={overview} actions={<Slot name="manageAction" props={{}} />}>
+    <Frame title={phrase('Manage', '管理')} reply={overview} actions={<Slot name="manageAction" props={{}} />}>
+<ScrollView refreshControl={usePullToRefresh()} contentContainerStyle={[column, styles.content, hasTwoColumns && styles.desk]}>
+<Stack gap="md" style={hasTwoColumns && styles.watch}>
       <Grid cellWidth={100} maxColumns={3}>
         <Count
           value={`${counts?.applications ?? '–'}`}
@@ -75,6 +81,8 @@ export default function ManagePage(): ReactElement {
       </Grid>
       {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
       <Slot name="manageTop" props={{}} />
+</Stack>
+<Stack gap="md" style={hasTwoColumns && styles.menu}>
       {groups.map(([group, title]) => {
         const entries = rows.filter(row => row.group === group);
         return (
@@ -89,6 +97,13 @@ export default function ManagePage(): ReactElement {
           )
         );
       })}
-    </Page>
+</Stack></ScrollView></Frame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingBottom: space.xl },
+  desk: { maxWidth: 1280, flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  watch: { flex: 3 },
+  menu: { flex: 2 },
+});

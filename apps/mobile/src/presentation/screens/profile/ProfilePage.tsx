@@ -12,10 +12,12 @@ import { Message } from '../../components/States';
 import { useAccount } from '../../hooks/account';
 import { useAction } from '../../hooks/action';
 import { EntryRow, useOffered } from '../../navigation/registry';
+import { useGo } from '../../navigation/types';
 import { statusTags } from '../people/MemberRow';
 
 export default function ProfilePage(): ReactElement {
   const { user, allMemberships, communities, community } = useAccount();
+  const go = useGo();
   const rows = useOffered(({ profileRows }) => profileRows);
   const signOutLabel = phrase('Sign out', '退出登录');
   const leave = useAction(signOut, {
@@ -56,6 +58,7 @@ export default function ProfilePage(): ReactElement {
       </RowGroup>
       <RowGroup>
         <Row icon="logout" title={signOutLabel} isDestructive onPress={leave.run} />
+        <Row icon="person-remove" title={phrase('Delete account', '注销账号')} isDestructive onPress={() => go.navigate('DeleteAccount')} />
       </RowGroup>
     </Page>
   );

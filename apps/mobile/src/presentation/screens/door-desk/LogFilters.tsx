@@ -1,5 +1,6 @@
 import type { EventFilter } from '@smart-community/core/doors/api';
 import { deskApi, resultNames } from '@smart-community/core/doors/desk';
+import type { AccessResult } from '@smart-community/core/doors/outcomes';
 import { phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, IconButton } from '../../components/Buttons';
@@ -21,7 +22,7 @@ import { describePerson, personSearchLabel } from './person-words';
 export type LogChoice = EventFilter & { doorName?: string; userName?: string };
 
 const SUGGESTIONS = 6;
-const results = optionsOf({ any: phrase('All', '全部'), ...resultNames });
+const results = optionsOf<AccessResult | 'any'>({ any: phrase('All', '全部'), ...resultNames });
 
 interface PickerProps<Item> {
   label: Wording;
@@ -73,7 +74,7 @@ export function LogFilters({ choice, onChange }: { choice: LogChoice; onChange(c
   return (
     <Stack gap="md">
       <Labelled label={phrase('Result', '结果')}>
-        <Pills
+        <Pills<AccessResult | 'any'>
           options={results}
           value={choice.result ?? 'any'}
           onChange={result => change({ result: result === 'any' ? undefined : result })}

@@ -13,7 +13,11 @@ async function lastEntries(db: Db, doorIds: string[]): Promise<Map<string, numbe
   if (doorIds.length === 0) return new Map();
   const latest = sql<number | null>`(select at from "accessEvents"
     where "doorId" = doors.id and result || '' = 'ok' and "staffMaySee" = 1 order by at desc limit 1)`;
-  const doors = await db.selectFrom('doors').select(['id', latest.as('at')]).where('id', 'in', doorIds).execute();
+  const doors = await db
+    .selectFrom('doors')
+    .select(['id', latest.as('at')])
+    .where('id', 'in', doorIds)
+    .execute();
   return new Map(doors.map(({ id, at }) => [id, at]));
 }
 
@@ -36,9 +40,16 @@ export function addBoardRoute({ router, store, clock }: Server): void {
       .selectFrom(doors.as('board'))
       .selectAll()
       .where(where =>
-        query.search ? anyContains(['name'], query.search) : where('kind', '!=', 'home').or('urgency', '<', CALM),
+        query.search
+          ? anyContains(['name'], query.search)
+          : where('kind', '!=', 'home').or('urgency', '<', CALM),
       );
-    const page = await fetchPage(listed, { by: ['urgency', 'sortKey', 'id'], direction: 'asc' }, query, door => door);
+    const page = await fetchPage(
+      listed,
+      { by: ['urgency', 'sortKey', 'id'], direction: 'asc' },
+      query,
+      door => door,
+    );
     const entries = await lastEntries(
       store.read,
       page.items.filter(({ kind }) => kind !== 'home').map(({ id }) => id),

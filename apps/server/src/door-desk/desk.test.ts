@@ -15,7 +15,12 @@ const assist = (guard, id, { membershipId }, requestId?) =>
 
 describe('the board', () => {
   test('leaves quiet homes out, shows the last entry, and puts an alarm first', async () => {
-    const { admin, communityId, gateId, residents: [resident] } = await world.estate();
+    const {
+      admin,
+      communityId,
+      gateId,
+      residents: [resident],
+    } = await world.estate();
     await resident.call(doorApi.unlock, { params: { id: gateId }, body: {} });
     expect((await admin.call(deskApi.board)).items).toMatchObject([
       { id: gateId, alarm: null, lastEntryAt: expect.any(String) },
@@ -35,20 +40,31 @@ describe('the board', () => {
   });
 
   test('field case 5: shows which offline doors have yet to learn of a move-out', async () => {
-    const { admin, gateId, residents: [resident] } = await world.estate();
+    const {
+      admin,
+      gateId,
+      residents: [resident],
+    } = await world.estate();
     const gate = async () => (await admin.call(deskApi.board)).items.find(({ id }) => id === gateId);
     await world.faults({ uplinkDown: true });
     await vi.waitFor(async () => expect((await gate()).alarm).toBe('offline'), 20_000);
     await admin.call(membershipApi.remove, { params: { id: resident.membershipId } });
     expect(await gate()).toMatchObject({ alarm: 'offline' });
     await world.faults({});
-    await vi.waitFor(async () => expect(await gate()).toMatchObject({ alarm: null, pendingRemovals: 0 }), 20_000);
+    await vi.waitFor(
+      async () => expect(await gate()).toMatchObject({ alarm: null, pendingRemovals: 0 }),
+      20_000,
+    );
   });
 });
 
 describe('who can open', () => {
   test('names the household for a home, everyone for a gate, and staff once a home is vacant', async () => {
-    const { admin, gateId, residents: [resident] } = await world.estate();
+    const {
+      admin,
+      gateId,
+      residents: [resident],
+    } = await world.estate();
     const grounds = async id =>
       (await admin.call(deskApi.openers, { params: { id } })).items.map(({ ground }) => ground).sort();
     expect(await grounds(gateId)).toEqual(['member', 'member', 'staff']);
@@ -62,11 +78,26 @@ describe('who can open', () => {
     const part = fc.constantFrom('1', '2');
     const pick = fc.record({ building: part, entrance: fc.constantFrom('', '1', '2') });
     const doors = fc
-      .record({ kind: fc.constantFrom(...doorKinds), unitIds: fc.array(part), buildings: fc.array(pick), occupied: fc.boolean() })
-      .map(door => ({ kind: door.kind, groups: groupsOfDoor(door), occupied: door.kind === 'home' && door.occupied }));
+      .record({
+        kind: fc.constantFrom(...doorKinds),
+        unitIds: fc.array(part),
+        buildings: fc.array(pick),
+        occupied: fc.boolean(),
+      })
+      .map(door => ({
+        kind: door.kind,
+        groups: groupsOfDoor(door),
+        occupied: door.kind === 'home' && door.occupied,
+      }));
     const members = fc.oneof(
       fc.constant({ title: 'guard', unitId: null }),
-      fc.record({ title: fc.constant(null), unitId: part, building: part, entrance: part, livesHere: fc.constantFrom(0, 1) }),
+      fc.record({
+        title: fc.constant(null),
+        unitId: part,
+        building: part,
+        entrance: part,
+        livesHere: fc.constantFrom(0, 1),
+      }),
     );
     fc.assert(
       fc.property(doors, members, (door, member: never) => {
@@ -103,7 +134,11 @@ describe('assisted entry', () => {
 
   test('opens once for a request, and both the log and the resident’s history say for whom', async () => {
     const estate = await world.estate();
-    const { admin, gateId, residents: [{ unitId }] } = estate;
+    const {
+      admin,
+      gateId,
+      residents: [{ unitId }],
+    } = estate;
     const guard = await world.staff(estate, 'guard');
     const granny = await world.member(estate, { role: 'family', unitId, name: '王奶奶' });
     const found = await guard.call(deskApi.findPeople, { query: { search: 'wnn' } });
@@ -114,12 +149,17 @@ describe('assisted entry', () => {
     expect(world.pulses(gateId)).toBe(1);
     const entry = [{ userId: guard.userId, openedFor: '王奶奶', result: 'ok' }];
     expect((await granny.call(doorApi.events)).items).toMatchObject(entry);
-    expect((await admin.call(doorApi.events, { query: { userId: granny.userId } })).items).toMatchObject(entry);
+    expect((await admin.call(doorApi.events, { query: { userId: granny.userId } })).items).toMatchObject(
+      entry,
+    );
   });
 
   test('is no way into an occupied home, not even the guard’s own, and the attempt is logged', async () => {
     const estate = await world.estate();
-    const { admin, residents: [resident] } = estate;
+    const {
+      admin,
+      residents: [resident],
+    } = estate;
     const guard = await world.staff(estate, 'guard');
     await world.member(estate, { role: 'family', unitId: resident.unitId, address: guard.address });
     for (const staff of [admin, guard])
@@ -129,7 +169,11 @@ describe('assisted entry', () => {
   });
 
   test('refuses a former member, another community’s, and a door that is not the person’s', async () => {
-    const { admin, gateId, residents: [left, stayed] } = await world.estate();
+    const {
+      admin,
+      gateId,
+      residents: [left, stayed],
+    } = await world.estate();
     await admin.call(membershipApi.remove, { params: { id: left.membershipId } });
     for (const person of [left, (await world.estate()).residents[0]])
       await expect(assist(admin, gateId, person)).rejects.toMatchObject({ status: 404 });

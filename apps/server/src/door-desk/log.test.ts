@@ -16,7 +16,14 @@ const insert = (table, rows) => world.server.store.write(tx => tx.insertInto(tab
 const daysAgo = (days: number) => addDays(localTime(world.now(), ZONE).date, -days);
 
 function record({ communityId, gateId }, events: object[]) {
-  const usual = { communityId, doorId: gateId, method: 'app', result: 'ok', reason: 'opened', staffMaySee: 1 };
+  const usual = {
+    communityId,
+    doorId: gateId,
+    method: 'app',
+    result: 'ok',
+    reason: 'opened',
+    staffMaySee: 1,
+  };
   return insert(
     'accessEvents',
     events.map(event => ({ id: randomUUID(), ...usual, at: world.now() - HOUR, pendingUntil: 0, ...event })),
@@ -38,7 +45,10 @@ async function passOf({ communityId }, { userId, unitId }, visitorName: string) 
 
 test('staff learn nothing of a household’s use of its home from any filter, count, board or export', async () => {
   const estate = await world.estate();
-  const { admin, residents: [resident, neighbour] } = estate;
+  const {
+    admin,
+    residents: [resident, neighbour],
+  } = estate;
   await tap(resident, resident.doorId);
   await expect(tap(neighbour, resident.doorId)).rejects.toMatchObject({ status: 403 });
   const passId = await passOf(estate, resident, 'Guest');
@@ -71,7 +81,9 @@ test('a resident’s history merges their own and their visitors’ entries acro
   await record(estate, [...events, { userId: neighbour.userId }]);
   const whole = await log(host);
   expect(whole).toHaveLength(11);
-  expect(whole.filter(({ visitorName, method }) => visitorName === 'Aunt Mei' && method === 'code')).toHaveLength(4);
+  expect(
+    whole.filter(({ visitorName, method }) => visitorName === 'Aunt Mei' && method === 'code'),
+  ).toHaveLength(4);
   for (const limit of [1, 2, 4, 11]) {
     const paged = [];
     let cursor;
@@ -88,7 +100,11 @@ test('a resident’s history merges their own and their visitors’ entries acro
 
 test('filters combine, and days and hours are the community’s', async () => {
   const estate = await world.estate();
-  const { admin, gateId, residents: [first, second] } = estate;
+  const {
+    admin,
+    gateId,
+    residents: [first, second],
+  } = estate;
   const date = daysAgo(2);
   const midnight = instantAt(date, 0, ZONE);
   await record(estate, [
@@ -113,13 +129,20 @@ test('filters combine, and days and hours are the community’s', async () => {
 test('an export is whole, in local time, harmless in Excel, and audited', async () => {
   const estate = await world.estate({ events: 1200 });
   const { admin, communityId } = estate;
-  const { userId } = await world.member(estate, { role: 'family', unitId: estate.residents[0].unitId, name: '=1+1,"张"' });
+  const { userId } = await world.member(estate, {
+    role: 'family',
+    unitId: estate.residents[0].unitId,
+    name: '=1+1,"张"',
+  });
   await record(estate, [{ userId, at: instantAt(daysAgo(1), 7 * 60 + 5, ZONE) + 9000, method: 'ble' }]);
   expect(await exported(admin)).toHaveLength(1201);
   expect(await exported(admin, { userId })).toMatchObject([
     { Time: `${daysAgo(1)} 07:05:09`, Person: `'=1+1,"张"`, Method: 'Bluetooth', Result: 'Opened' },
   ]);
-  const chinese = await admin.fetch(deskApi.exportLog, { query: { userId }, headers: { 'accept-language': 'zh' } });
+  const chinese = await admin.fetch(deskApi.exportLog, {
+    query: { userId },
+    headers: { 'accept-language': 'zh' },
+  });
   expect(Buffer.from(await chinese.arrayBuffer()).toString()).toMatch(/^\uFEFF时间,门禁.*\r\n/);
   const trail = await world.server.store.read
     .selectFrom('auditEntries')
@@ -132,13 +155,19 @@ test('an export is whole, in local time, harmless in Excel, and audited', async 
 
 test('entries past the retention time vanish at once, and are then deleted, homes’ too', async () => {
   const [estate, other] = [await world.estate(), await world.estate()];
-  const { admin, communityId, residents: [{ userId }] } = estate;
+  const {
+    admin,
+    communityId,
+    residents: [{ userId }],
+  } = estate;
   const aged = (days: number) => ({ userId, at: world.now() - days * DAY });
   await record(estate, [aged(181), aged(179), { ...aged(40), staffMaySee: 0 }, aged(29)]);
   await record(other, [aged(179)]);
   expect(await admin.call(deskApi.retention)).toEqual({ days: 180 });
   expect(await log(admin)).toHaveLength(2);
-  await expect(admin.call(deskApi.setRetention, { body: { days: 0 } })).rejects.toMatchObject({ status: 400 });
+  await expect(admin.call(deskApi.setRetention, { body: { days: 0 } })).rejects.toMatchObject({
+    status: 400,
+  });
   await admin.call(deskApi.setRetention, { body: { days: 30 } });
   expect(await log(admin)).toHaveLength(1);
   await world.server.sweeps.run('all');
@@ -148,9 +177,15 @@ test('entries past the retention time vanish at once, and are then deleted, home
 });
 
 test('an opening makes the desk’s screens fetch again', async () => {
-  const { admin, gateId, residents: [resident] } = await world.estate();
+  const {
+    admin,
+    gateId,
+    residents: [resident],
+  } = await world.estate();
   const desk = await world.listen(admin);
   await tap(resident, gateId);
   await world.server.sweeps.run('all');
-  await vi.waitFor(() => expect(desk.named('stale').flatMap(({ paths }) => paths)).toContain(deskApi.entriesByHour.path));
+  await vi.waitFor(() =>
+    expect(desk.named('stale').flatMap(({ paths }) => paths)).toContain(deskApi.entriesByHour.path),
+  );
 });

@@ -5,7 +5,10 @@ import type { UnitAddress } from '@smart-community/core/people/units';
 import { addressOf, selectMembers, type MemberRow } from '../people/members';
 import type { Db, Tables } from '../platform/database/store';
 
-export type DeskMember = Pick<MemberRow, 'id' | 'userId' | 'name' | 'phone' | 'title' | 'unitId' | 'livesHere'> &
+export type DeskMember = Pick<
+  MemberRow,
+  'id' | 'userId' | 'name' | 'phone' | 'title' | 'unitId' | 'livesHere'
+> &
   Nullable<UnitAddress>;
 
 /** The memberships that give rights at this moment. */
@@ -24,7 +27,9 @@ export function selectActive(
 }
 
 export function rightsOfMember({ unitId, building, entrance, livesHere, title }: DeskMember): DoorRights {
-  const homes = unitId ? [{ unitId, building: building!, entrance: entrance!, livesHere: livesHere === 1 }] : [];
+  const homes = unitId
+    ? [{ unitId, building: building!, entrance: entrance!, livesHere: livesHere === 1 }]
+    : [];
   return rightsOf(homes, title !== null);
 }
 

@@ -15,7 +15,9 @@ export function groundOf(door: DoorRule, member: DeskMember): OpeningGround | nu
   if (!group) return null;
   if (group === accessGroups.members) return 'member';
   if (group === accessGroups.unit(member.unitId!)) return 'unit';
-  return group === accessGroups.building({ building: member.building!, entrance: '' }) ? 'building' : 'entrance';
+  return group === accessGroups.building({ building: member.building!, entrance: '' })
+    ? 'building'
+    : 'entrance';
 }
 
 export function addOpenersRoute({ router, store, clock }: Server): void {

@@ -33,15 +33,15 @@ async function learnSpellings(names: string[]): Promise<void> {
 function raterFor(search: string): (person: Findable) => number {
   const letters = squeeze(search);
   const digits = /^\+?\d{4,}$/.test(letters) ? letters : null;
-  const spaced = fold(search).replace(UNIT_WORDS, ' ').split(/[\s·/,-]+/);
+  const spaced = fold(search)
+    .replace(UNIT_WORDS, ' ')
+    .split(/[\s·/,-]+/);
   const place = spaced.filter(Boolean).map(withoutZeros).join(' ');
   return ({ name, phone, building, entrance, number }) => {
     const forms = spellings.get(name) ?? [squeeze(name)];
     const places = number
       ? [[number], [building!, number], [building!, entrance!, number]].map(parts =>
-          parts
-            .map(part => withoutZeros(fold(part).replace(UNIT_WORDS, '')))
-            .join(' '),
+          parts.map(part => withoutZeros(fold(part).replace(UNIT_WORDS, ''))).join(' '),
         )
       : [];
     if (forms.includes(letters) || places.includes(place)) return 2;
@@ -51,7 +51,10 @@ function raterFor(search: string): (person: Findable) => number {
 }
 
 /** Those who match by name, pinyin, initials, phone digits or unit, with exact matches first. */
-export async function matchPeople<Person extends Findable>(people: Person[], search: string): Promise<Person[]> {
+export async function matchPeople<Person extends Findable>(
+  people: Person[],
+  search: string,
+): Promise<Person[]> {
   await learnSpellings(people.map(({ name }) => name));
   const ratings = people.map(raterFor(search));
   return [2, 1].flatMap(wanted => people.filter((_, index) => ratings[index] === wanted));

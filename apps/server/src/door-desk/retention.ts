@@ -63,7 +63,10 @@ export function addRetention({ router, store, sweeps, live }: Server): void {
         .values({ communityId: caller.communityId, days })
         .onConflict(conflict => conflict.column('communityId').doUpdateSet({ days }))
         .execute();
-      const what = phrase(`Set the access log to be kept for ${days} days`, `将通行记录保留期设为 ${days} 天`);
+      const what = phrase(
+        `Set the access log to be kept for ${days} days`,
+        `将通行记录保留期设为 ${days} 天`,
+      );
       await audit(tx, caller, what);
       live.stale(tx, rooms.staff(caller.communityId, 'log.read'), deskApi.retention, doorApi.events);
       return { days };

@@ -36,13 +36,36 @@ export async function viewOfLog(
 
 type Events = SelectQueryBuilder<Tables, 'accessEvents', { id: string; at: number }>;
 
+type Lead = 'person' | 'door' | 'result' | 'community';
+
+/** Enough rows to tell a rare filter value from a common one. */
+const PROBE = 300;
+
+/** The filters that have an index, the usually narrowest first. */
+function leadsOf({ userId, doorId, result, asStaff }: LogView): Lead[] {
+  const leads: Lead[] = userId ? ['person'] : [];
+  if (asStaff && result && result !== 'ok') leads.push('result');
+  if (doorId) leads.push('door');
+  return leads.length > 0 ? leads : ['community'];
+}
+
+/** With several filters, a few rows of each index show which has least to walk through. */
+async function narrowestLead(db: Db, view: LogView): Promise<Lead> {
+  const leads = leadsOf(view);
+  for (const lead of leads.length > 1 ? leads.slice(view.userId ? 1 : 0) : []) {
+    const alone = lead === 'door' ? { result: undefined } : { doorId: undefined };
+    const [rows] = sourcesOf(db, { ...view, ...alone, userId: undefined, asStaff: lead === 'result' }, lead);
+    if (!(await rows!.limit(1).offset(PROBE).executeTakeFirst())) return lead;
+  }
+  return leads[0]!;
+}
+
 /**
  * The queries whose rows together make up a view. The log is too large for a planner's wrong guess, so
  * each is led by one chosen index, and `|| ''` hides the other filters' columns from their indexes.
  */
-export function sourcesOf(db: Db, view: LogView): Events[] {
+export function sourcesOf(db: Db, view: LogView, lead = leadsOf(view)[0]!): Events[] {
   const { communityId, doorId, userId, result } = view;
-  const lead = userId ? 'person' : result && result !== 'ok' ? 'result' : doorId ? 'door' : 'community';
   const equals = (column: string, value: string, isLeading: boolean): ReturnType<typeof sql<SqlBool>> =>
     sql<SqlBool>`${sql.ref(column)}${sql.raw(isLeading ? '' : " || ''")} = ${value}`;
   let events = db
@@ -58,10 +81,12 @@ export function sourcesOf(db: Db, view: LogView): Events[] {
   if (result) events = events.where(equals('result', result, lead === 'result'));
   if (doorId) events = events.where(equals('doorId', doorId, lead === 'door'));
   if (!userId) return [events];
+  const passes = db.selectFrom('passes').select('id').where('hostId', '=', userId);
+  const assisted = db.selectFrom('assistedEntries').select('id').where('forUserId', '=', userId);
   return [
-    events.where('userId', '=', userId),
-    events.where('passId', 'in', db.selectFrom('passes').select('id').where('hostId', '=', userId)),
-    events.where('id', 'in', db.selectFrom('assistedEntries').select('id').where('forUserId', '=', userId)),
+    events.where(equals('userId', userId, lead === 'person')),
+    events.where('passId', 'in', passes),
+    events.where('id', 'in', assisted),
   ];
 }
 
@@ -83,7 +108,7 @@ async function describeEvents(db: Db, ids: string[]): Promise<Map<string, Access
 
 export async function readLog(db: Db, view: LogView, paging: PageQuery): Promise<Page<AccessEvent>> {
   const pages = await Promise.all(
-    sourcesOf(db, view).map(source =>
+    sourcesOf(db, view, await narrowestLead(db, view)).map(source =>
       fetchPage(source, { by: ['at', 'id'], direction: 'desc' }, paging, event => event),
     ),
   );

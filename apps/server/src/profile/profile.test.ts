@@ -45,16 +45,25 @@ describe('every table is accounted for', () => {
     expect(personal.map(({ name }) => name).filter(name => declared[name] === 'none')).toEqual([]);
   });
 
-  test.skipIf(process.env.TEST_DATABASE_URL)('no reference to an erased row can block a deletion', async () => {
-    const erased = (await personalTables()).filter(({ onDeletion }) => onDeletion === 'erase').map(({ name }) => name);
-    const { rows } = await sql<{ child: string; parent: string }>`
+  test.skipIf(process.env.TEST_DATABASE_URL)(
+    'no reference to an erased row can block a deletion',
+    async () => {
+      const erased = (await personalTables())
+        .filter(({ onDeletion }) => onDeletion === 'erase')
+        .map(({ name }) => name);
+      const { rows } = await sql<{ child: string; parent: string }>`
       select owner.name as child, link."table" as parent
       from sqlite_master as owner, pragma_foreign_key_list(owner.name) as link
-      where owner.type = 'table' and link.on_delete not in ('CASCADE', 'SET NULL')`.execute(world.server.store.read);
-    expect(rows.length).toBeGreaterThan(10);
-    const blocking = rows.filter(({ child, parent }) => erased.includes(parent) && erased.indexOf(child) < erased.indexOf(parent));
-    expect(blocking).toEqual([]);
-  });
+      where owner.type = 'table' and link.on_delete not in ('CASCADE', 'SET NULL')`.execute(
+        world.server.store.read,
+      );
+      expect(rows.length).toBeGreaterThan(10);
+      const blocking = rows.filter(
+        ({ child, parent }) => erased.includes(parent) && erased.indexOf(child) < erased.indexOf(parent),
+      );
+      expect(blocking).toEqual([]);
+    },
+  );
 });
 
 describe('deleting an account', () => {
@@ -74,7 +83,9 @@ describe('deleting an account', () => {
     const db = untyped(world.server.store.read);
     for (const { name, by, onDeletion } of await personalTables())
       if (onDeletion === 'erase')
-        expect(await db.selectFrom(name).selectAll().where(by, '=', person.userId).execute(), name).toEqual([]);
+        expect(await db.selectFrom(name).selectAll().where(by, '=', person.userId).execute(), name).toEqual(
+          [],
+        );
     for (const name of features.flatMap(({ tables }) => Object.keys(tables))) {
       const rows = await db.selectFrom(name).selectAll().execute();
       expect(JSON.stringify(rows), name).not.toMatch(/distinctive/i);
@@ -106,7 +117,11 @@ describe('deleting an account', () => {
 });
 
 test('the export holds the person’s rows, nobody else’s, and no secret', async () => {
-  const { person, gateId, residents: [housemate] } = await household();
+  const {
+    person,
+    gateId,
+    residents: [housemate],
+  } = await household();
   await tap(person, gateId);
   await tap(housemate, gateId);
   const text = await (await person.fetch(profileApi.exportData)).text();
@@ -128,7 +143,9 @@ test('a lost phone is signed out from another, and only by its owner', async () 
   await expect(admin.call(profileApi.signOutPhone, { params })).rejects.toMatchObject({ status: 404 });
   await spare.call(profileApi.signOutPhone, { params });
   await expect(tap(lost, gateId)).rejects.toMatchObject(signedOut);
-  await expect(lost.call(accountApi.refresh, { body: { refreshToken: lost.refreshToken } })).rejects.toMatchObject(signedOut);
+  await expect(
+    lost.call(accountApi.refresh, { body: { refreshToken: lost.refreshToken } }),
+  ).rejects.toMatchObject(signedOut);
   await tap(spare, gateId);
 });
 
@@ -138,7 +155,9 @@ describe('changing the number', () => {
   test('needs the code sent to the new one, and moves the account there', async () => {
     const { person } = await household();
     const to = freshNumber();
-    await expect(change(person, to, await codeFor(person.address))).rejects.toMatchObject({ code: 'wrong_code' });
+    await expect(change(person, to, await codeFor(person.address))).rejects.toMatchObject({
+      code: 'wrong_code',
+    });
     expect(await change(person, to, await codeFor(to))).toMatchObject({ phone: to });
     expect((await (await world.signIn(to)).call(accountApi.me)).user.id).toBe(person.userId);
     expect((await (await world.signIn(person.address)).call(accountApi.me)).memberships).toEqual([]);
@@ -147,7 +166,9 @@ describe('changing the number', () => {
 
   test('is refused for a number in use, and for an office code as proof', async () => {
     const [{ person, admin }, { person: other }] = [await household(), await household()];
-    await expect(change(person, other.address, await codeFor(other.address))).rejects.toMatchObject({ code: 'number_taken' });
+    await expect(change(person, other.address, await codeFor(other.address))).rejects.toMatchObject({
+      code: 'number_taken',
+    });
     const to = freshNumber();
     const { code } = await admin.call(signInApi.officeCode, { body: { to } });
     await expect(change(person, to, code)).rejects.toMatchObject({ code: 'wrong_code' });
@@ -162,17 +183,25 @@ describe('a vouched sign-in', () => {
     await household(estate.person.address);
     for (const route of [profileApi.exportData, profileApi.deleteAccount])
       await expect(vouched.call(route)).rejects.toMatchObject({ code: 'vouched_only' });
-    expect((await vouched.call(profileApi.phones)).items).toMatchObject([{ isThisOne: true, byOffice: true }]);
-    await expect(vouched.call(profileApi.signOutPhone, { params: { id } })).rejects.toMatchObject({ status: 404 });
+    expect((await vouched.call(profileApi.phones)).items).toMatchObject([
+      { isThisOne: true, byOffice: true },
+    ]);
+    await expect(vouched.call(profileApi.signOutPhone, { params: { id } })).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
   test('never changes the number, but deletes an account that lies wholly in its community', async () => {
     const estate = await household();
     const vouched = await vouchedFor(estate, estate.person.address);
     const to = freshNumber();
-    await expect(vouched.call(profileApi.changeNumber, { body: { to, code: await codeFor(to) } })).rejects.toMatchObject({ code: 'needs_sent_code' });
+    await expect(
+      vouched.call(profileApi.changeNumber, { body: { to, code: await codeFor(to) } }),
+    ).rejects.toMatchObject({ code: 'needs_sent_code' });
     await vouched.call(profileApi.deleteAccount);
     const trail = world.server.store.read.selectFrom('auditEntries').select('en');
-    expect(await trail.where('communityId', '=', estate.communityId).execute()).toContainEqual({ en: 'Issued a sign-in code for ***' });
+    expect(await trail.where('communityId', '=', estate.communityId).execute()).toContainEqual({
+      en: 'Issued a sign-in code for ***',
+    });
   });
 });

@@ -5,7 +5,10 @@ import type { Person } from '../platform/caller';
 import type { Db } from '../platform/database/store';
 
 /** False for a vouched sign-in whose account has, or once had, a membership that the vouch does not cover. */
-export async function reachesWholeAccount(db: Db, { userId, sessionId, vouchedBy }: Person): Promise<boolean> {
+export async function reachesWholeAccount(
+  db: Db,
+  { userId, sessionId, vouchedBy }: Person,
+): Promise<boolean> {
   if (vouchedBy === null) return true;
   const vouch = await db
     .selectFrom('sessions')

@@ -72,7 +72,8 @@ export const doorApi = {
   events: route({
     method: 'GET',
     path: '/access-events',
-    summary: 'Door history, newest first: the caller’s and their visitors’, or for staff the community’s except use of homes',
+    summary:
+      'Door history, newest first: the caller’s and their visitors’, or for staff the community’s except use of homes',
     access: 'member',
     query: pageQuery.extend({ ...eventFilter.shape, mine: z.stringbool().optional() }),
     reply: pageOf(accessEventSchema),

@@ -70,7 +70,8 @@ export const deskApi = {
   board: route({
     method: 'GET',
     path: '/door-board',
-    summary: 'Doors with their health, those in trouble first. A home is listed only in trouble, or by search',
+    summary:
+      'Doors with their health, those in trouble first. A home is listed only in trouble, or by search',
     access: 'doors.watch',
     query: pageQuery.extend({ search }),
     reply: pageOf(boardDoorSchema),

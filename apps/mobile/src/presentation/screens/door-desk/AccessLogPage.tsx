@@ -20,7 +20,10 @@ import { useKeptFresh } from './keep-fresh';
 import { LogFilters, type LogChoice } from './LogFilters';
 
 const filtersLabel = phrase('Filters', '筛选');
-const privacyNote = phrase('Households’ use of their own homes is never shown.', '住户使用自家房门的记录不会显示。');
+const privacyNote = phrase(
+  'Households’ use of their own homes is never shown.',
+  '住户使用自家房门的记录不会显示。',
+);
 
 export default function AccessLogPage(initial: Pick<LogChoice, 'doorId' | 'doorName'>): ReactElement {
   const may = useMay();
@@ -45,7 +48,10 @@ export default function AccessLogPage(initial: Pick<LogChoice, 'doorId' | 'doorN
     <View style={styles.split}>
       {/* First, so that the keyboard reaches the filters before a list with no end. */}
       {hasSidePane && (
-        <ScrollView style={[styles.pane, { backgroundColor: card, borderColor: line }]} contentContainerStyle={styles.paneContent}>
+        <ScrollView
+          style={[styles.pane, { backgroundColor: card, borderColor: line }]}
+          contentContainerStyle={styles.paneContent}
+        >
           <Words role="heading" size="lead" weight="medium">
             {filtersLabel}
           </Words>
@@ -66,7 +72,13 @@ export default function AccessLogPage(initial: Pick<LogChoice, 'doorId' | 'doorN
       >
         <Cluster>
           {!hasSidePane && (
-            <ActionButton compact variant="tonal" icon="filter-list" label={filtersLabel} onPress={() => setChoosing(true)} />
+            <ActionButton
+              compact
+              variant="tonal"
+              icon="filter-list"
+              label={filtersLabel}
+              onPress={() => setChoosing(true)}
+            />
           )}
           {may('log.export') && (
             <ActionButton

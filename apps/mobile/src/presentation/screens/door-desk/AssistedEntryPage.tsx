@@ -88,7 +88,12 @@ export default function AssistedEntryPage(): ReactElement {
         title={phrase('Open for someone', '代开门')}
         list={useList(deskApi.findPeople, { query: { search } })}
         renderItem={person => (
-          <Row icon="person" title={person.name} detail={describePerson(person)} onPress={() => choose(person)} />
+          <Row
+            icon="person"
+            title={person.name}
+            detail={describePerson(person)}
+            onPress={() => choose(person)}
+          />
         )}
         empty={search ? noMatches : beforeSearching}
       >

@@ -25,7 +25,8 @@ function useDetail(door: BoardDoor): Phrase {
     alarm && alarm !== 'offline' && since && dated('Since', '开始于', since),
     !alarm && door.contact === 'open' && doorContactNames.open,
     !alarm && lastEntryAt && dated('Last entry', '最近通行', lastEntryAt),
-    pending > 0 && phrase(`${pending} ${pending === 1 ? 'removal' : 'removals'} pending`, `${pending} 项撤权待同步`),
+    pending > 0 &&
+      phrase(`${pending} ${pending === 1 ? 'removal' : 'removals'} pending`, `${pending} 项撤权待同步`),
     door.clockFault && phrase('Its gateway’s clock is wrong', '网关时钟故障'),
   ]);
 }

@@ -39,7 +39,10 @@ function Bars({ date, hours }: { date: string; hours: number[] }): ReactElement 
             key={hour}
             style={[
               styles.bar,
-              { height: 2 + (count / most) * (HEIGHT - 2), backgroundColor: count > 0 ? tones.brand.ink : line },
+              {
+                height: 2 + (count / most) * (HEIGHT - 2),
+                backgroundColor: count > 0 ? tones.brand.ink : line,
+              },
             ]}
           />
         ))}
@@ -63,7 +66,10 @@ export function EntriesChart(): ReactElement {
   useKeptFresh(deskApi.entriesByHour);
   return (
     <Panel>
-      <Section title={title} action={{ label: phrase('Log', '记录'), onPress: () => go.navigate('AccessLog', {}) }}>
+      <Section
+        title={title}
+        action={{ label: phrase('Log', '记录'), onPress: () => go.navigate('AccessLog', {}) }}
+      >
         <Loaded reply={entries}>{day => <Bars {...day} />}</Loaded>
       </Section>
     </Panel>

@@ -38,7 +38,9 @@ function Picker<Item extends { id: string; name: string }>(props: PickerProps<It
   const { label, picked, typed, onType, found, detailOf, onPick } = props;
   if (picked !== undefined) {
     const clear = phrase(`Stop filtering by ${picked}`, `取消筛选 ${picked}`);
-    return <Row title={picked} end={<IconButton icon="close" label={clear} onPress={() => onPick(undefined)} />} />;
+    return (
+      <Row title={picked} end={<IconButton icon="close" label={clear} onPress={() => onPick(undefined)} />} />
+    );
   }
   const suggestions = (items: Item[]): ReactElement =>
     items.length === 0 ? (
@@ -58,11 +60,20 @@ function Picker<Item extends { id: string; name: string }>(props: PickerProps<It
   );
 }
 
-export function LogFilters({ choice, onChange }: { choice: LogChoice; onChange(choice: LogChoice): void }): ReactElement {
+export function LogFilters({
+  choice,
+  onChange,
+}: {
+  choice: LogChoice;
+  onChange(choice: LogChoice): void;
+}): ReactElement {
   const [[door, person], setTyped] = useState<[string, string]>(['', '']);
   const [doorSearch, personSearch] = [useSettled(door.trim()), useSettled(person.trim())];
   const doors = useList(deskApi.board, { query: { search: doorSearch }, enabled: doorSearch !== '' });
-  const people = useList(deskApi.findPeople, { query: { search: personSearch }, enabled: personSearch !== '' });
+  const people = useList(deskApi.findPeople, {
+    query: { search: personSearch },
+    enabled: personSearch !== '',
+  });
   const change = (part: LogChoice): void => {
     setTyped(['', '']);
     onChange({ ...choice, ...part });
@@ -103,11 +114,20 @@ export function LogFilters({ choice, onChange }: { choice: LogChoice; onChange(c
       </Labelled>
       {days.map(([end, label]) => (
         <Labelled key={end} label={label}>
-          <CalendarBox label={label} mode="date" value={choice[end] ?? ''} onChange={date => change({ [end]: date || undefined })} />
+          <CalendarBox
+            label={label}
+            mode="date"
+            value={choice[end] ?? ''}
+            onChange={date => change({ [end]: date || undefined })}
+          />
         </Labelled>
       ))}
       {Object.values(choice).some(Boolean) && (
-        <ActionButton variant="quiet" label={phrase('Clear the filters', '清除筛选')} onPress={() => onChange({})} />
+        <ActionButton
+          variant="quiet"
+          label={phrase('Clear the filters', '清除筛选')}
+          onPress={() => onChange({})}
+        />
       )}
     </Stack>
   );

@@ -21,9 +21,30 @@ export const doorDesk: AppFeature = {
     LogRetention: lazy(() => import('./LogRetentionPage')),
   },
   manageRows: [
-    { screen: 'AssistedEntry', label: phrase('Open for someone', '代开门'), icon: 'support-agent', access: 'doors.assist', order: 1, group: 'doors' },
-    { screen: 'AccessLog', label: phrase('Access log', '通行记录'), icon: 'receipt-long', access: 'log.read', order: 2, group: 'doors' },
-    { screen: 'LogRetention', label: phrase('Log retention', '记录保留期'), icon: 'auto-delete', access: 'community.manage', order: 85, group: 'community' },
+    {
+      screen: 'AssistedEntry',
+      label: phrase('Open for someone', '代开门'),
+      icon: 'support-agent',
+      access: 'doors.assist',
+      order: 1,
+      group: 'doors',
+    },
+    {
+      screen: 'AccessLog',
+      label: phrase('Access log', '通行记录'),
+      icon: 'receipt-long',
+      access: 'log.read',
+      order: 2,
+      group: 'doors',
+    },
+    {
+      screen: 'LogRetention',
+      label: phrase('Log retention', '记录保留期'),
+      icon: 'auto-delete',
+      access: 'community.manage',
+      order: 85,
+      group: 'community',
+    },
   ],
   slots: { manageTop: { order: 50, access: 'doors.watch', Component: lazy(() => import('./DeskSummary')) } },
 };

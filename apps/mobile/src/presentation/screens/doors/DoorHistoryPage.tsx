@@ -14,7 +14,10 @@ export default function DoorHistoryPage(): ReactElement {
       empty={{
         icon: 'history',
         title: phrase('Nothing yet', '暂无记录'),
-        hint: phrase('Each door that you or your visitors open is listed here.', '您和您的访客每次开门都会记录在这里。'),
+        hint: phrase(
+          'Each door that you or your visitors open is listed here.',
+          '您和您的访客每次开门都会记录在这里。',
+        ),
       }}
     />
   );

@@ -59,45 +59,54 @@ export default function ManagePage(): ReactElement {
   const counts = overview.data;
   const rows = useOffered(({ manageRows }) => manageRows);
   return (
-    <Frame title={phrase('Manage', '管理')} reply={overview} actions={<Slot name="manageAction" props={{}} />}>
-<ScrollView refreshControl={usePullToRefresh()} contentContainerStyle={[column, styles.content, hasTwoColumns && styles.desk]}>
-<Stack gap="md" style={hasTwoColumns && styles.watch}>
-      <Grid cellWidth={100} maxColumns={3}>
-        <Count
-          value={`${counts?.applications ?? '–'}`}
-          label={phrase('To approve', '待审核')}
-          onPress={may('people.manage') && (() => go.navigate('Approvals'))}
-        />
-        <Count
-          value={counts ? `${counts.doorsOnline}/${counts.doors}` : '–'}
-          label={phrase('Doors online', '门禁在线')}
-          onPress={may('doors.manage') && (() => go.navigate('DoorRegistry'))}
-        />
-        <Count
-          value={`${counts?.units ?? '–'}`}
-          label={phrase('Units', '房屋')}
-          onPress={may('units.manage') && (() => go.navigate('Units'))}
-        />
-      </Grid>
-      {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
-      <Slot name="manageTop" props={{}} />
-</Stack>
-<Stack gap="md" style={hasTwoColumns && styles.menu}>
-      {groups.map(([group, title]) => {
-        const entries = rows.filter(row => row.group === group);
-        return (
-          entries.length > 0 && (
-            <Section key={group} title={title}>
-              <RowGroup>
-                {entries.map(entry => (
-                  <EntryRow key={entry.screen} {...entry} />
-                ))}
-              </RowGroup>
-            </Section>
-          )
-        );
-      })}
-</Stack></ScrollView></Frame>
+    <Frame
+      title={phrase('Manage', '管理')}
+      reply={overview}
+      actions={<Slot name="manageAction" props={{}} />}
+    >
+      <ScrollView
+        refreshControl={usePullToRefresh()}
+        contentContainerStyle={[column, styles.content, hasTwoColumns && styles.desk]}
+      >
+        <Stack gap="md" style={hasTwoColumns && styles.watch}>
+          <Grid cellWidth={100} maxColumns={3}>
+            <Count
+              value={`${counts?.applications ?? '–'}`}
+              label={phrase('To approve', '待审核')}
+              onPress={may('people.manage') && (() => go.navigate('Approvals'))}
+            />
+            <Count
+              value={counts ? `${counts.doorsOnline}/${counts.doors}` : '–'}
+              label={phrase('Doors online', '门禁在线')}
+              onPress={may('doors.manage') && (() => go.navigate('DoorRegistry'))}
+            />
+            <Count
+              value={`${counts?.units ?? '–'}`}
+              label={phrase('Units', '房屋')}
+              onPress={may('units.manage') && (() => go.navigate('Units'))}
+            />
+          </Grid>
+          {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
+          <Slot name="manageTop" props={{}} />
+        </Stack>
+        <Stack gap="md" style={hasTwoColumns && styles.menu}>
+          {groups.map(([group, title]) => {
+            const entries = rows.filter(row => row.group === group);
+            return (
+              entries.length > 0 && (
+                <Section key={group} title={title}>
+                  <RowGroup>
+                    {entries.map(entry => (
+                      <EntryRow key={entry.screen} {...entry} />
+                    ))}
+                  </RowGroup>
+                </Section>
+              )
+            );
+          })}
+        </Stack>
+      </ScrollView>
+    </Frame>
   );
 }
 

@@ -22,7 +22,12 @@ export default function AccountPage(): ReactElement {
   return (
     <Page title={phrase('Account and privacy', '账号与隐私')}>
       <RowGroup>
-        <Row icon="person" title={phrase('Name', '姓名')} detail={user.name || notSet} onPress={() => setRenaming(true)} />
+        <Row
+          icon="person"
+          title={phrase('Name', '姓名')}
+          detail={user.name || notSet}
+          onPress={() => setRenaming(true)}
+        />
         <Row
           icon="phone-iphone"
           title={phrase('Mobile number', '手机号')}

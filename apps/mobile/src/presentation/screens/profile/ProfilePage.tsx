@@ -58,7 +58,12 @@ export default function ProfilePage(): ReactElement {
       </RowGroup>
       <RowGroup>
         <Row icon="logout" title={signOutLabel} isDestructive onPress={leave.run} />
-        <Row icon="person-remove" title={phrase('Delete account', '注销账号')} isDestructive onPress={() => go.navigate('DeleteAccount')} />
+        <Row
+          icon="person-remove"
+          title={phrase('Delete account', '注销账号')}
+          isDestructive
+          onPress={() => go.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </Page>
   );

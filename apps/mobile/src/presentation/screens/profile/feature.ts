@@ -29,8 +29,20 @@ export const profile: AppFeature = {
     { screen: 'Profile', label: phrase('Profile', '我的'), icon: 'person', access: 'signedIn', order: 90 },
   ],
   profileRows: [
-    { screen: 'SignedInPhones', label: phrase('Signed-in phones', '已登录设备'), icon: 'devices', access: 'signedIn', order: 50 },
-    { screen: 'Notifications', label: phrase('Notifications', '通知设置'), icon: 'notifications', access: 'signedIn', order: 60 },
+    {
+      screen: 'SignedInPhones',
+      label: phrase('Signed-in phones', '已登录设备'),
+      icon: 'devices',
+      access: 'signedIn',
+      order: 50,
+    },
+    {
+      screen: 'Notifications',
+      label: phrase('Notifications', '通知设置'),
+      icon: 'notifications',
+      access: 'signedIn',
+      order: 60,
+    },
     {
       screen: 'Appearance',
       label: phrase('Language and appearance', '语言与外观'),
@@ -38,7 +50,13 @@ export const profile: AppFeature = {
       access: 'signedIn',
       order: 70,
     },
-    { screen: 'Account', label: phrase('Account and privacy', '账号与隐私'), icon: 'manage-accounts', access: 'signedIn', order: 80 },
+    {
+      screen: 'Account',
+      label: phrase('Account and privacy', '账号与隐私'),
+      icon: 'manage-accounts',
+      access: 'signedIn',
+      order: 80,
+    },
   ],
   // Not lazy, or Home would show before the lock.
   slots: { background: { order: 0, access: 'signedIn', Component: AppLock } },

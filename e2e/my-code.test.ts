@@ -1,11 +1,32 @@
 import { decodeMyCode } from '@smart-community/core/doors/my-code';
 import { HOUR } from '@smart-community/core/time';
 import { expect, test } from 'vitest';
+import { standInApi } from '../cli/stand-in/api';
 import { phoneKeyOf } from '../testing/phone-key';
 import { codeOnScreen, holdUpToCamera } from './my-code-screen';
 import { usePhones } from './use-phones';
 
 const { world, openPhone } = usePhones();
+
+test.each([{}, { dark: true, width: 360 }])(
+  'a screenshot of My Code opens a door, once, with %o',
+  async look => {
+    const { residents, gateId } = await world.estate();
+    const phone = await openPhone({ as: residents[0], ...look });
+    const scan = async (id: string, code: string) =>
+      (await world.stranger.call(standInApi.scan, { params: { id }, body: { code } })).opened;
+    await phone.tap('My Code');
+    const { data: code, version } = await codeOnScreen(phone);
+    expect(version).toBeLessThanOrEqual(6);
+    await expect.poll(() => scan(gateId, code)).toBe(true);
+    expect(await scan(gateId, code)).toBe(false);
+    expect(await scan(residents[1].doorId, code)).toBe(false);
+    expect(await scan(residents[0].doorId, code)).toBe(true);
+    await phone.tap('New code now');
+    expect(await scan(gateId, (await codeOnScreen(phone)).data)).toBe(true);
+    expect(world.pulses(gateId)).toBe(2);
+  },
+);
 
 test('a code is made offline, and changes after sixty seconds', async () => {
   const { residents } = await world.estate();

@@ -7,6 +7,7 @@ import {
   type CommunityRow,
 } from '../platform/database/migrations';
 import type { Feature } from '../platform/server';
+import { addAuditRoute } from './search';
 
 declare module '../platform/database/store' {
   interface Tables {
@@ -26,5 +27,5 @@ async function createAuditTable(db: AnyDb): Promise<void> {
 export const auditTrail: Feature = {
   migrations: { '0060-audit': createAuditTable },
   tables: { auditEntries: { by: 'userId', onDeletion: 'keep' } },
-  register() {},
+  register: addAuditRoute,
 };

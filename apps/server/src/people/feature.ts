@@ -2,6 +2,7 @@ import type { Feature } from '../platform/server';
 import { addApplicationRoutes } from './applications';
 import { addRollRoutes } from './roll';
 import { createPeopleTables } from './tables';
+import { watchTerms } from './terms';
 import { addUnitRoutes } from './units';
 
 export const people: Feature = {
@@ -11,5 +12,6 @@ export const people: Feature = {
     addUnitRoutes(server);
     addApplicationRoutes(server);
     addRollRoutes(server);
+    watchTerms(server);
   },
 };

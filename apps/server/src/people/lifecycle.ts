@@ -1,5 +1,7 @@
 import { communityApi } from '@smart-community/core/communities/api';
+import { householdApi } from '@smart-community/core/people/households';
 import { membershipApi, membershipProblems } from '@smart-community/core/people/memberships';
+import { staffApi } from '@smart-community/core/people/staff';
 import { unitApi } from '@smart-community/core/people/units';
 import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -8,12 +10,14 @@ import {
   isUniqueViolation,
   refuseOn,
   takeTurn,
+  type Db,
   type Row,
   type Tables,
   type Tx,
 } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { selectMembers, signsIn } from './members';
 
 type MembershipRow = Row<'memberships'>;
 
@@ -24,7 +28,7 @@ declare module '../platform/hooks' {
     membershipActivated: MembershipRow;
     /** An active membership ended. */
     membershipEnded: MembershipRow;
-    /** The last of a household left. Its memberships have already ended. */
+    /** The last of a household left, or the home was let. None of its members lives there any more. */
     occupancyEnded: Row<'occupancies'>;
   }
 }
@@ -34,7 +38,27 @@ export async function announceMembership(server: Server, tx: Tx, membership: Mem
   await server.hooks.run('membershipChanged', tx, membership);
   tx.afterCommit(() => server.cluster.publish('rightsChanged', { userId: membership.userId }));
   const staffViews = [membershipApi.list, membershipApi.get, communityApi.overview, unitApi.list];
-  server.live.stale(tx, rooms.staff(membership.communityId, 'people.manage'), ...staffViews);
+  const ownView = membership.title ? staffApi.list : householdApi.get;
+  server.live.stale(tx, rooms.staff(membership.communityId, 'people.manage'), ...staffViews, ownView);
+  if (membership.occupancyId) server.live.stale(tx, rooms.household(membership.occupancyId), ownView);
+}
+
+/** Changes an active membership and announces it. */
+export async function changeMembership(
+  server: Server,
+  tx: Tx,
+  id: string,
+  change: Partial<MembershipRow>,
+): Promise<MembershipRow> {
+  const changed = await tx
+    .updateTable('memberships')
+    .set(change)
+    .where('id', '=', id)
+    .where('status', '=', 'active')
+    .returningAll()
+    .executeTakeFirstOrThrow(membershipProblems.alreadyDecided);
+  await announceMembership(server, tx, changed);
+  return changed;
 }
 
 export type NewMembership = Omit<Insertable<Tables['memberships']>, 'id' | 'status' | 'createdAt'>;
@@ -48,36 +72,82 @@ export function insertApplication(tx: Tx, membership: NewMembership): Promise<Me
     .catch(refuseOn(isUniqueViolation, membershipProblems.alreadyMember));
 }
 
-function householdOf(tx: Tx, occupancyId: string): Promise<MembershipRow[]> {
-  return tx
+/** Those who live in the home, longest-standing first. */
+export function householdOf(db: Db, occupancyId: string): Promise<MembershipRow[]> {
+  return db
     .selectFrom('memberships')
     .selectAll()
-    .where('occupancyId', '=', occupancyId)
-    .where('status', '=', 'active')
+    .where(where => where.and({ occupancyId, status: 'active', livesHere: 1 }))
     .orderBy('id')
     .execute();
 }
 
-async function joinHousehold(
-  tx: Tx,
-  { communityId, role }: MembershipRow,
-  unitId: string,
-): Promise<Partial<MembershipRow>> {
-  await takeTurn(tx, 'units', unitId);
-  const current = await tx
+export async function currentOccupancy(db: Db, unitId: string): Promise<string | null> {
+  const current = await db
     .selectFrom('occupancies')
     .select('id')
     .where('unitId', '=', unitId)
     .where('endedAt', 'is', null)
     .executeTakeFirst();
-  const occupancyId = current?.id ?? newId();
-  if (!current)
-    await tx
-      .insertInto('occupancies')
-      .values({ id: occupancyId, communityId, unitId, createdAt: tx.now })
-      .execute();
-  const hasHead = (await householdOf(tx, occupancyId)).some(({ isHead }) => isHead);
-  return { occupancyId, isHead: flag(role === 'resident' && !hasHead) };
+  return current?.id ?? null;
+}
+
+export async function startOccupancy(
+  tx: Tx,
+  occupancy: { communityId: string; unitId: string; endedAt?: number },
+): Promise<string> {
+  const id = newId();
+  await tx
+    .insertInto('occupancies')
+    .values({ ...occupancy, id, createdAt: tx.now })
+    .execute();
+  return id;
+}
+
+export async function endOccupancy(server: Server, tx: Tx, id: string): Promise<void> {
+  const occupancy = await tx
+    .updateTable('occupancies')
+    .set({ endedAt: tx.now })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await server.hooks.run('occupancyEnded', tx, occupancy);
+}
+
+/** When the last owner or tenant leaves, if all of them have an end. */
+function endOf(household: MembershipRow[]): number | null {
+  const ends = household.filter(({ role }) => role === 'resident').map(({ endsAt }) => endsAt ?? Infinity);
+  const last = Math.max(...ends);
+  return Number.isFinite(last) ? last : null;
+}
+
+/**
+ * Gives family their household's end, so that their rights stop with the tenancy's whether or not
+ * a sweep has run. `before` is the household before the change. An earlier end of their own stands.
+ */
+export async function alignFamily(
+  server: Server,
+  tx: Tx,
+  occupancyId: string,
+  before: MembershipRow[],
+): Promise<void> {
+  const household = await householdOf(tx, occupancyId);
+  const [was, now] = [endOf(before), endOf(household)];
+  for (const { id, role, endsAt } of household) {
+    const follows = endsAt === null || endsAt === was || endsAt > (now ?? Infinity);
+    if (role === 'family' && follows && endsAt !== now)
+      await changeMembership(server, tx, id, { endsAt: now });
+  }
+}
+
+async function joinHousehold(
+  tx: Tx,
+  { communityId, livesHere }: MembershipRow,
+  unitId: string,
+): Promise<string> {
+  await takeTurn(tx, 'units', unitId);
+  if (!livesHere) return startOccupancy(tx, { communityId, unitId, endedAt: tx.now });
+  return (await currentOccupancy(tx, unitId)) ?? startOccupancy(tx, { communityId, unitId });
 }
 
 /** Turns an application into rights. Of two simultaneous decisions, the second is refused. */
@@ -86,16 +156,20 @@ export async function activateMembership(
   tx: Tx,
   application: MembershipRow,
 ): Promise<MembershipRow> {
-  const household = application.unitId ? await joinHousehold(tx, application, application.unitId) : {};
+  const { id, unitId, role, livesHere } = application;
+  const occupancyId = unitId && (await joinHousehold(tx, application, unitId));
+  const others = occupancyId ? await householdOf(tx, occupancyId) : [];
+  const isHead = flag(role === 'resident' && livesHere === 1 && !others.some(other => other.isHead));
   const membership = await tx
     .updateTable('memberships')
-    .set({ ...household, status: 'active', decidedAt: tx.now })
-    .where('id', '=', application.id)
+    .set({ occupancyId, isHead, status: 'active', decidedAt: tx.now })
+    .where('id', '=', id)
     .where('status', '=', 'pending')
     .returningAll()
     .executeTakeFirstOrThrow(membershipProblems.alreadyDecided);
   await server.hooks.run('membershipActivated', tx, membership);
   await announceMembership(server, tx, membership);
+  if (others.length > 0) await alignFamily(server, tx, occupancyId!, others);
   return membership;
 }
 
@@ -116,32 +190,36 @@ async function endOne(server: Server, tx: Tx, id: string): Promise<void> {
   await announceMembership(server, tx, ended);
 }
 
-/** Family stay only while an owner or tenant does, and the longest-standing of those becomes head. */
-async function settleHousehold(
-  server: Server,
-  tx: Tx,
-  occupancyId: string,
-  leaver: MembershipRow,
-): Promise<void> {
-  const remaining = await householdOf(tx, occupancyId);
-  const successor = remaining.find(({ role }) => role === 'resident');
-  if (successor) {
-    if (remaining.some(({ isHead }) => isHead)) return;
-    await tx.updateTable('memberships').set({ isHead: 1 }).where('id', '=', successor.id).execute();
-    return announceMembership(server, tx, { ...successor, isHead: 1 });
-  }
-  if (leaver.role === 'family' && remaining.length > 0) return;
-  for (const { id } of remaining) await endOne(server, tx, id);
-  const occupancy = await tx
-    .updateTable('occupancies')
-    .set({ endedAt: tx.now })
-    .where('id', '=', occupancyId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await server.hooks.run('occupancyEnded', tx, occupancy);
+/** Who else leaves: family stay only while an owner or tenant does. */
+export function leavingWith<Member extends Pick<MembershipRow, 'role'>>(
+  leaver: Member,
+  others: Member[],
+): Member[] {
+  return leaver.role === 'resident' && others.every(({ role }) => role === 'family') ? others : [];
 }
 
-async function keepAnAdmin(tx: Tx, { id, communityId }: MembershipRow): Promise<void> {
+/** The longest-standing owner or tenant, and one who can sign in if there is any. */
+async function appointHead(server: Server, tx: Tx, occupancyId: string): Promise<void> {
+  const residents = await selectMembers(tx)
+    .where(where => where.and({ occupancyId, status: 'active', role: 'resident', livesHere: 1 }))
+    .orderBy('memberships.id')
+    .execute();
+  const successor = residents.find(signsIn) ?? residents[0];
+  if (successor) await changeMembership(server, tx, successor.id, { isHead: 1 });
+}
+
+async function settleHousehold(server: Server, tx: Tx, leaver: MembershipRow): Promise<void> {
+  const occupancyId = leaver.occupancyId!;
+  const others = await householdOf(tx, occupancyId);
+  const followers = leavingWith(leaver, others);
+  for (const { id } of followers) await endOne(server, tx, id);
+  if (followers.length === others.length) return endOccupancy(server, tx, occupancyId);
+  if (!others.some(({ isHead }) => isHead)) await appointHead(server, tx, occupancyId);
+  await alignFamily(server, tx, occupancyId, [leaver, ...others]);
+}
+
+/** Refuses unless another admin, with no end date, remains. */
+export async function keepAnAdmin(tx: Tx, { id, communityId }: MembershipRow): Promise<void> {
   await takeTurn(tx, 'communities', communityId);
   await tx
     .selectFrom('memberships')
@@ -156,6 +234,12 @@ async function keepAnAdmin(tx: Tx, { id, communityId }: MembershipRow): Promise<
 export async function endMembership(server: Server, tx: Tx, membership: MembershipRow): Promise<void> {
   if (membership.title === 'admin') await keepAnAdmin(tx, membership);
   if (membership.unitId) await takeTurn(tx, 'units', membership.unitId);
-  await endOne(server, tx, membership.id);
-  if (membership.occupancyId) await settleHousehold(server, tx, membership.occupancyId, membership);
+  // As it stood once this write had its turn, which the caller's copy may predate.
+  const leaver = await tx
+    .selectFrom('memberships')
+    .selectAll()
+    .where('id', '=', membership.id)
+    .executeTakeFirstOrThrow();
+  await endOne(server, tx, leaver.id);
+  if (leaver.occupancyId && leaver.livesHere) await settleHousehold(server, tx, leaver);
 }

@@ -1,5 +1,6 @@
 import { problems } from '@smart-community/core/api/problem';
 import { photoUrl } from '@smart-community/core/files/api';
+import type { Housemate } from '@smart-community/core/people/households';
 import { roleName, type Member, type Membership } from '@smart-community/core/people/memberships';
 import { unitLabel, type UnitAddress } from '@smart-community/core/people/units';
 import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
@@ -59,4 +60,25 @@ export function presentMembership(row: MemberRow): Membership {
 
 export function presentMember(row: MemberRow): Member {
   return { ...presentMembership(row), name: row.name, phone: row.phone, email: row.email };
+}
+
+/** False for someone with no smartphone, who is on the roll with no address to sign in with. */
+export function signsIn({ phone, email }: MemberRow): boolean {
+  return phone !== null || email !== null;
+}
+
+export function presentHousemate(row: MemberRow): Housemate {
+  const { id, userId, role, title, tenure, isHead, livesHere, endsAt } = presentMembership(row);
+  return {
+    id,
+    userId,
+    role,
+    title,
+    tenure,
+    isHead,
+    livesHere,
+    endsAt,
+    name: row.name,
+    signsIn: signsIn(row),
+  };
 }

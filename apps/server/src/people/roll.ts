@@ -1,12 +1,8 @@
-import { membershipApi, membershipProblems } from '@smart-community/core/people/memberships';
-import { titleRanks } from '@smart-community/core/people/permissions';
-import { phrase } from '@smart-community/core/phrase';
-import { audit } from '../audit/record';
-import { notify, notifyHousehold } from '../inbox/notify';
+import { membershipApi } from '@smart-community/core/people/memberships';
 import { anyContains, fetchPage } from '../platform/database/paging';
 import type { Server } from '../platform/server';
-import { endMembership } from './lifecycle';
-import { describeMember, getMember, placeOf, presentMember, selectMembers } from './members';
+import { getMember, presentMember, selectMembers } from './members';
+import { moveOut } from './move-out';
 
 export function addRollRoutes(server: Server): void {
   const { router, store } = server;
@@ -15,6 +11,9 @@ export function addRollRoutes(server: Server): void {
     let members = selectMembers(store.read)
       .where('memberships.communityId', '=', caller.communityId)
       .where('status', '=', query.status);
+    // A withdrawn application is `removed` too, but was never a member.
+    if (query.status === 'removed')
+      members = members.where(where => where('occupancyId', 'is not', null).or('title', 'is not', null));
     if (query.unitId) members = members.where('unitId', '=', query.unitId);
     if (query.search)
       members = members.where(anyContains(['users.name', 'phone', 'email', 'number'], query.search));
@@ -28,24 +27,7 @@ export function addRollRoutes(server: Server): void {
   router.add(membershipApi.remove, ({ caller, params }) =>
     store.write(async tx => {
       const member = await getMember(tx, caller.communityId, params.id);
-      if (member.title && titleRanks[member.title] > titleRanks[caller.title!])
-        throw membershipProblems.outranked();
-      const [who, place] = [describeMember(member), placeOf(member)];
-      const message = {
-        communityId: caller.communityId,
-        topic: 'security' as const,
-        title: phrase('A membership has ended', '成员身份已终止'),
-        body: phrase(
-          `The office removed ${member.name} from ${place.en}.`,
-          `物业已将 ${member.name} 从 ${place.zh} 移除。`,
-        ),
-      };
-      // Told first, since the removal may end the rest of the household too.
-      await notify(server, tx, { ...message, userIds: [member.userId] });
-      if (member.unitId)
-        await notifyHousehold(server, tx, { ...message, unitId: member.unitId, except: member.userId });
-      await endMembership(server, tx, member);
-      await audit(tx, caller, phrase(`Removed ${who.en}`, `移除了 ${who.zh}`));
+      await moveOut(server, tx, caller, member, { by: 'office' });
       return presentMember(await getMember(tx, caller.communityId, member.id));
     }),
   );

@@ -25,7 +25,7 @@ declare module '../platform/database/store' {
       /** Staff have a title and no unit. */
       title: Title | null;
       unitId: string | null;
-      /** Set on becoming active. */
+      /** Set on becoming active. An owner who has let the home stays with one that has ended. */
       occupancyId: string | null;
       tenure: Tenure | null;
       isHead: Generated<Flag>;
@@ -35,6 +35,8 @@ declare module '../platform/database/store' {
       decidedAt: number | null;
       /** Rights stop at this time. Once removed, it is when the membership ended. */
       endsAt: number | null;
+      /** The `endsAt` that people were last warned of. */
+      warnedOfEnd: number | null;
     };
   }
 }
@@ -72,12 +74,14 @@ export async function createPeopleTables(db: AnyDb): Promise<void> {
     .addColumn('rejectionReason', 'text')
     .addColumn('decidedAt', 'bigint')
     .addColumn('endsAt', 'bigint')
+    .addColumn('warnedOfEnd', 'bigint')
     .execute();
   for (const columns of [
     ['userId'],
     ['unitId'],
     ['occupancyId'],
     ['proofId'],
+    ['status', 'endsAt'],
     ['communityId', 'status', 'id'],
   ]) {
     await addIndex(db, 'memberships', columns);

@@ -136,6 +136,12 @@ export const membershipProblems = {
     'A colleague must decide your own application',
     '您自己的申请须由同事审核',
   ),
+  ownMembership: problem(
+    403,
+    'own_membership',
+    'A colleague must change your own membership',
+    '您自己的身份须由同事更改',
+  ),
   outranked: problem(403, 'outranked', 'That person’s title is above yours', '对方的职务高于您'),
   lastAdmin: problem(409, 'last_admin', 'The community needs at least one admin', '小区至少需要一名管理员'),
   tooManyApplications: problem(

@@ -21,6 +21,10 @@ export const titleRanks: Record<Title, number> = {
   finance: 1,
 };
 
+export function outranks(title: Title | null, other: Title | null): boolean {
+  return (title ? titleRanks[title] : 0) > (other ? titleRanks[other] : 0);
+}
+
 /** The one table of what each title may do. */
 export const permissionHolders = {
   staff: titles,

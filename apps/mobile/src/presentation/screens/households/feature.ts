@@ -1,3 +1,39 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
+import { InvitationCards, InvitationPrompt } from './Invitations';
 
-export const households: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    MyHousehold: undefined;
+    Household: { unitId: string };
+    AddToHousehold: { unitId: string; hasPhone: boolean };
+    AddWithoutPhone: undefined;
+    LetHome: { unitId: string };
+    MoveOut: { id: string };
+  }
+}
+
+export const households: AppFeature = {
+  screens: {
+    MyHousehold: lazy(() => import('./MyHouseholdPage')),
+    Household: lazy(() => import('./HouseholdPage')),
+    AddToHousehold: lazy(() => import('./AddToHouseholdPage')),
+    AddWithoutPhone: lazy(() => import('./AddWithoutPhonePage')),
+    LetHome: lazy(() => import('./LetHomePage')),
+    MoveOut: lazy(() => import('./MoveOutPage')),
+  },
+  profileRows: [
+    {
+      screen: 'MyHousehold',
+      label: phrase('Household', '家庭成员'),
+      icon: 'family-restroom',
+      access: 'resident',
+      order: 10,
+    },
+  ],
+  slots: {
+    homeSection: { order: 5, access: 'applicant', Component: InvitationCards },
+    background: { order: 50, access: 'signedIn', Component: InvitationPrompt },
+  },
+};

@@ -1,37 +1,86 @@
-import { membershipApi } from '@smart-community/core/people/memberships';
+import { householdApi, tenancyInput } from '@smart-community/core/people/households';
+import { membershipApi, type Member } from '@smart-community/core/people/memberships';
+import { outranks } from '@smart-community/core/people/permissions';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { SubmitButton } from '../../components/forms/Fields';
+import { Panel, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
+import { Row, RowGroup } from '../../components/Rows';
 import { Loaded } from '../../components/States';
-import { useAction } from '../../hooks/action';
+import { useAccount } from '../../hooks/account';
+import { useApiForm } from '../../hooks/form';
 import { useReply } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
+import { PostForm } from '../staff/PostFields';
+import { DoorConfirmations } from './DoorConfirmations';
+import { useLastDay } from './last-day';
+import { LastDayField } from './LastDayField';
 import { MemberFacts } from './MemberRow';
 
-export default function MemberPage(params: Screens['Member']): ReactElement {
-  const go = useGo();
-  const member = useReply(membershipApi.get, { params, stored: false });
-  const label = phrase('End the membership', '终止成员身份');
-  const remove = useAction(() => call(membershipApi.remove, { params }), {
-    ask: {
-      title: phrase('End this membership?', '终止该成员身份？'),
-      message: phrase(
-        'Their doors stop working at once. If no other owner or tenant remains, so do their family’s.',
-        '其门禁权限将立即失效。如该房屋没有其他业主或租户，其家属的权限也将失效。',
-      ),
-      action: label,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
+function TenancyForm({ member: { id, endsAt } }: { member: Member }): ReactElement {
+  const form = useApiForm({
+    schema: tenancyInput,
+    defaults: { lastDay: useLastDay().date(endsAt) },
+    send: body => call(householdApi.setTenancy, { params: { id }, body }),
+    success: phrase('Saved', '已保存'),
   });
   return (
-    <Page title={phrase('Member', '成员')} reply={member}>
-      <Loaded reply={member}>{facts => <MemberFacts member={facts} />}</Loaded>
-      {member.data?.status === 'active' && (
-        <ActionButton variant="danger" label={label} busy={remove.isBusy} onPress={remove.run} />
-      )}
+    <Section title={phrase('Tenancy', '租期')}>
+      <Panel>
+        <LastDayField form={form} name="lastDay" />
+        <SubmitButton form={form} variant="tonal" label={phrase('Save', '保存')} />
+      </Panel>
+    </Section>
+  );
+}
+
+function MemberActions({ member }: { member: Member }): ReactElement {
+  const go = useGo();
+  const { standing, user, homes } = useAccount();
+  const { id, unitId, title, tenure, userId } = member;
+  // Staff have no powers of office over themselves or their own home.
+  const isOwn = unitId ? homes.some(home => home.unitId === unitId) : userId === user.id;
+  const isWithinReach = !outranks(title, standing.title);
+  return (
+    <>
+      {!isOwn && tenure === 'tenant' && <TenancyForm member={member} />}
+      {!isOwn && title && isWithinReach && <PostForm member={member} title={title} />}
+      <RowGroup>
+        {unitId && (
+          <Row
+            icon="family-restroom"
+            title={phrase('Household', '家庭成员')}
+            onPress={() => go.navigate('Household', { unitId })}
+          />
+        )}
+        {isWithinReach && !(unitId && isOwn) && (
+          <Row
+            icon="logout"
+            isDestructive
+            title={unitId ? phrase('Move out', '办理迁出') : phrase('Remove from the staff', '办理离职')}
+            onPress={() => go.navigate('MoveOut', { id })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export default function MemberPage(params: Screens['Member']): ReactElement {
+  const reply = useReply(membershipApi.get, { params, stored: false });
+  return (
+    <Page title={phrase('Member', '成员')} reply={reply}>
+      <Loaded reply={reply}>
+        {member => (
+          <>
+            <MemberFacts member={member} />
+            {member.status === 'active' && <MemberActions member={member} />}
+            {member.status === 'removed' && <DoorConfirmations id={member.id} />}
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '../../components/Rows';
 import type { TagProps } from '../../components/Tag';
 import { useCommunityTime } from '../../hooks/account';
+import { useLastDay } from './last-day';
 
 export const statusTags: Record<MembershipStatus, TagProps> = {
   pending: { label: phrase('Pending', '待审核'), tone: 'caution' },
@@ -15,7 +16,14 @@ export const statusTags: Record<MembershipStatus, TagProps> = {
 };
 
 export function MemberRow({ member, onPress }: { member: Member; onPress?(): void }): ReactElement {
-  const detail = joinPhrases([member.unit && unitLabel(member.unit), roleName(member)]);
+  const lastDay = useLastDay().words(member.endsAt);
+  const detail = joinPhrases([
+    member.unit && unitLabel(member.unit),
+    roleName(member),
+    member.isHead && phrase('Head', '户主'),
+    !member.livesHere && phrase('Has let the home', '已整租'),
+    lastDay,
+  ]);
   return (
     <Row
       icon={member.unit ? 'person' : 'badge'}
@@ -28,13 +36,14 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?(): voi
 }
 
 export function MemberFacts({ member }: { member: Member }): ReactElement {
+  const address = member.phone ?? member.email;
   return (
     <RowGroup>
       <MemberRow member={member} />
       <Row
         icon="contact-phone"
-        title={displayAddress(member.phone ?? member.email ?? '–')}
-        detail={phrase('Signs in with', '登录方式')}
+        title={address ? displayAddress(address) : phrase('No smartphone', '无智能手机')}
+        detail={address && phrase('Signs in with', '登录方式')}
       />
       <Row
         icon="event"

@@ -1,3 +1,37 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const staff: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Staff: undefined;
+    InviteStaff: undefined;
+    AuditTrail: undefined;
+  }
+}
+
+export const staff: AppFeature = {
+  screens: {
+    Staff: lazy(() => import('./StaffPage')),
+    InviteStaff: lazy(() => import('./InviteStaffPage')),
+    AuditTrail: lazy(() => import('./AuditTrailPage')),
+  },
+  manageRows: [
+    {
+      screen: 'Staff',
+      label: phrase('Staff', '员工'),
+      icon: 'badge',
+      access: 'staff.manage',
+      order: 50,
+      group: 'people',
+    },
+    {
+      screen: 'AuditTrail',
+      label: phrase('Audit trail', '审计日志'),
+      icon: 'fact-check',
+      access: 'audit.read',
+      order: 80,
+      group: 'community',
+    },
+  ],
+};

@@ -1,0 +1,72 @@
+import { householdApi, householdProblems, householdRules } from '@smart-community/core/people/households';
+import { phrase } from '@smart-community/core/phrase';
+import {
+  alignFamily,
+  changeMembership,
+  endMembership,
+  endOccupancy,
+  startOccupancy,
+} from '../people/lifecycle';
+import { presentHousemate, type MemberRow } from '../people/members';
+import { flag } from '../platform/database/store';
+import type { Server } from '../platform/server';
+import { recordChange, visitToChange } from './visit';
+
+/** True if the choices name each family member once, as on the preview that the caller saw. */
+function coversFamily(members: MemberRow[], chosenIds: string[]): boolean {
+  const family = members.filter(({ role }) => role === 'family');
+  return family.length === chosenIds.length && family.every(({ id }) => chosenIds.includes(id));
+}
+
+/**
+ * Letting ends the owners' occupancy and starts one for the tenants. Whatever is kept by occupancy
+ * is thus hidden each way, with no rule for each feature to remember.
+ */
+export function addLettingRoutes(server: Server): void {
+  const { router, store } = server;
+
+  router.add(
+    householdApi.letHome,
+    ({ caller, params: { id: unitId }, body: { headId, stayingIds, leavingIds } }) =>
+      store.write(async tx => {
+        const home = await visitToChange(tx, caller, unitId);
+        const living = home.members.filter(({ livesHere }) => livesHere);
+        if (!householdRules.mayLet(home.actor, living.map(presentHousemate)))
+          throw householdProblems.notOwner();
+        const head = living.find(({ id, tenure }) => id === headId && tenure === 'tenant');
+        if (!head) throw householdProblems.needsTenant();
+        if (!coversFamily(living, [...stayingIds, ...leavingIds])) throw householdProblems.changed();
+
+        await recordChange(
+          server,
+          tx,
+          home,
+          phrase(`let the whole home to ${head.name}`, `将房屋整租给 ${head.name}`),
+        );
+        for (const member of living.filter(({ id }) => leavingIds.includes(id)))
+          await endMembership(server, tx, member);
+        for (const { id } of living.filter(({ tenure }) => tenure === 'owner'))
+          await changeMembership(server, tx, id, { livesHere: 0, isHead: 0 });
+        await endOccupancy(server, tx, head.occupancyId!);
+        const occupancyId = await startOccupancy(tx, { communityId: caller.communityId, unitId });
+        for (const { id } of living.filter(
+          ({ id, tenure }) => tenure === 'tenant' || stayingIds.includes(id),
+        ))
+          await changeMembership(server, tx, id, { occupancyId, isHead: flag(id === headId) });
+        await alignFamily(server, tx, occupancyId, living);
+        return {};
+      }),
+  );
+
+  router.add(householdApi.moveBack, ({ caller, params: { id: unitId } }) =>
+    store.write(async tx => {
+      const { actor, unit, members } = await visitToChange(tx, caller, unitId);
+      if (actor === 'office' || actor.tenure !== 'owner') throw householdProblems.notOwner();
+      if (unit.occupied) throw householdProblems.notVacant();
+      const occupancyId = await startOccupancy(tx, { communityId: caller.communityId, unitId });
+      for (const { id } of members)
+        await changeMembership(server, tx, id, { occupancyId, livesHere: 1, isHead: flag(id === actor.id) });
+      return {};
+    }),
+  );
+}

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { anyContains, fetchPage } from '../platform/database/paging';
 import type { Db } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { pendingRemovals } from '../roster/pending';
 
 const CALM = 4;
 
@@ -34,7 +35,7 @@ export function addBoardRoute({ router, store, clock }: Server): void {
       .leftJoin('doorHealth', 'doorHealth.doorId', 'doors.id')
       .select(['doors.id', 'doors.name', 'kind', 'sortKey', 'doors.gatewayId', 'onlineUntil', 'contact'])
       .select(['doorHealth.since', 'doorHealth.lastSeenAt', 'gateways.lastSeenAt as gatewaySeenAt'])
-      .select([alarm.as('alarm'), urgency.as('urgency')])
+      .select([alarm.as('alarm'), urgency.as('urgency'), 'gateways.clockFault'])
       .where('doors.communityId', '=', communityId);
     const listed = store.read
       .selectFrom(doors.as('board'))
@@ -54,6 +55,7 @@ export function addBoardRoute({ router, store, clock }: Server): void {
       store.read,
       page.items.filter(({ kind }) => kind !== 'home').map(({ id }) => id),
     );
+    const pending = await pendingRemovals(store.read, communityId);
     return {
       next: page.next,
       items: page.items.map(({ id, name, kind, ...door }) => {
@@ -66,8 +68,8 @@ export function addBoardRoute({ router, store, clock }: Server): void {
           alarm: door.alarm,
           since: toIso(isOffline ? lastHeard : door.alarm && door.since),
           contact: isOffline || kind === 'home' ? null : door.contact,
-          pendingRemovals: 0,
-          clockFault: false,
+          pendingRemovals: pending.find(({ gatewayId }) => gatewayId === door.gatewayId)?.count ?? 0,
+          clockFault: Boolean(door.clockFault),
           lastEntryAt: toIso(entries.get(id) ?? null),
         };
       }),

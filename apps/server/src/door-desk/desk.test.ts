@@ -46,10 +46,15 @@ describe('the board', () => {
       residents: [resident],
     } = await world.estate();
     const gate = async () => (await admin.call(deskApi.board)).items.find(({ id }) => id === gateId);
+    const synced = world.server.store.read.selectFrom('gateways').select('id').where('rosterAt', '>', 0);
+    await vi.waitFor(
+      () => synced.where('communityId', '=', admin.communityId).executeTakeFirstOrThrow(),
+      20_000,
+    );
     await world.faults({ uplinkDown: true });
     await vi.waitFor(async () => expect((await gate()).alarm).toBe('offline'), 20_000);
     await admin.call(membershipApi.remove, { params: { id: resident.membershipId } });
-    expect(await gate()).toMatchObject({ alarm: 'offline' });
+    expect(await gate()).toMatchObject({ alarm: 'offline', pendingRemovals: 1 });
     await world.faults({});
     await vi.waitFor(
       async () => expect(await gate()).toMatchObject({ alarm: null, pendingRemovals: 0 }),

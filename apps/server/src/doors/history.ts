@@ -4,7 +4,7 @@ import { may } from '@smart-community/core/people/permissions';
 import { DAY, instantAt, toIso } from '@smart-community/core/time';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { logRulesOf } from '../door-desk/retention';
-import { cursorAfter, fetchPage } from '../platform/database/paging';
+import { cursorAfter, fetchPage, readCursor } from '../platform/database/paging';
 import type { Db, Tables } from '../platform/database/store';
 import type { Server } from '../platform/server';
 
@@ -106,7 +106,10 @@ async function describeEvents(db: Db, ids: string[]): Promise<Map<string, Access
   return new Map(events.map(event => [event.id, { ...event, at: toIso(event.at) }]));
 }
 
-export async function readLog(db: Db, view: LogView, paging: PageQuery): Promise<Page<AccessEvent>> {
+export async function readLog(db: Db, whole: LogView, paging: PageQuery): Promise<Page<AccessEvent>> {
+  // SQLite seeks to only one of two upper bounds, so the cursor's has to be in the one that it takes.
+  const [reached] = paging.cursor ? readCursor(paging.cursor, 2) : [];
+  const view = typeof reached === 'number' ? { ...whole, until: Math.min(whole.until, reached + 1) } : whole;
   const pages = await Promise.all(
     sourcesOf(db, view, await narrowestLead(db, view)).map(source =>
       fetchPage(source, { by: ['at', 'id'], direction: 'desc' }, paging, event => event),

@@ -1,5 +1,5 @@
-import type { Finding } from '@smart-community/core/doors/health-api';
-import type { DoorChanges, GatewayDoor } from '@smart-community/core/gateways/protocol';
+import type { DrivenDoor, Finding } from '@smart-community/core/doors/health-api';
+import type { DoorChanges } from '@smart-community/core/gateways/protocol';
 import type { Logger } from 'pino';
 import { Controller } from './drivers/controller';
 import type { DriverContext, DriverFactory, OpenResult } from './drivers/driver';
@@ -56,7 +56,7 @@ export class Doors {
   }
 
   /** Looks once at a controller that need not be installed. A rejected password gets one more try. */
-  async check(door: GatewayDoor): Promise<Finding> {
+  async check(door: DrivenDoor): Promise<Finding> {
     const controller = this.build(JSON.stringify(door));
     try {
       controller.driver?.forgive?.();

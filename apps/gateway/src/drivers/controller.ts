@@ -1,6 +1,5 @@
 import type { DoorTrouble } from '@smart-community/core/doors/health';
-import type { Finding } from '@smart-community/core/doors/health-api';
-import type { GatewayDoor } from '@smart-community/core/gateways/protocol';
+import type { DrivenDoor, Finding } from '@smart-community/core/doors/health-api';
 import { SECOND } from '@smart-community/core/time';
 import type { Logger } from 'pino';
 import { Trouble, type Driver, type OpenResult } from './driver';
@@ -29,7 +28,7 @@ async function within<Result>(
 
 /** One door's controller, which takes one open at a time. */
 export class Controller {
-  readonly door: GatewayDoor;
+  readonly door: DrivenDoor;
   readonly driver: Driver | undefined;
   /** Opens handed to the driver, counted before they leave, since the door may move before the reply. */
   pulses = 0;
@@ -37,10 +36,10 @@ export class Controller {
 
   constructor(
     readonly stored: string,
-    buildDriver: (door: GatewayDoor) => Driver | undefined,
+    buildDriver: (door: DrivenDoor) => Driver | undefined,
     private readonly log: Logger,
   ) {
-    this.door = JSON.parse(stored) as GatewayDoor;
+    this.door = JSON.parse(stored) as DrivenDoor;
     try {
       this.driver = buildDriver(this.door);
     } catch {

@@ -1,5 +1,5 @@
 import type { DoorTrouble } from '@smart-community/core/doors/health';
-import type { GatewayDoor } from '@smart-community/core/gateways/protocol';
+import type { DrivenDoor } from '@smart-community/core/doors/health-api';
 import type { SimulatedDoors } from '../simulators/simulated-doors';
 import type { SharedLinks } from './shared-links';
 
@@ -43,7 +43,7 @@ export interface DriverContext {
 }
 
 /** Builds a driver without contacting anything. */
-export type DriverFactory = (door: GatewayDoor, context: DriverContext) => Driver;
+export type DriverFactory = (door: DrivenDoor, context: DriverContext) => Driver;
 
 /** A relay that stays on for longer is not a pulse. */
 export const LONGEST_PULSE_SECONDS = 30;

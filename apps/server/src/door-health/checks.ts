@@ -1,5 +1,9 @@
-import { checkResultSchema, doorHealthApi, type Finding } from '@smart-community/core/doors/health-api';
-import type { GatewayDoor } from '@smart-community/core/gateways/protocol';
+import {
+  checkResultSchema,
+  doorHealthApi,
+  type DrivenDoor,
+  type Finding,
+} from '@smart-community/core/doors/health-api';
 import { phrase } from '@smart-community/core/phrase';
 import { MINUTE, SECOND } from '@smart-community/core/time';
 import { randomUUID } from 'node:crypto';
@@ -33,7 +37,7 @@ export function addCheckRoute(server: Server): void {
     waiting.get(gatewayId + checkId)?.(finding),
   );
 
-  function askGateway(gatewayId: string, door: GatewayDoor): Promise<Finding> {
+  function askGateway(gatewayId: string, door: DrivenDoor): Promise<Finding> {
     const checkId = randomUUID();
     return new Promise(resolve => {
       const timer = setTimeout(finish, CHECK_TIMEOUT, noGateway);

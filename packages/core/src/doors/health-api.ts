@@ -37,12 +37,15 @@ export const healthReportsSchema = z
   .max(MAX_REPORTS_PER_MESSAGE);
 export type HealthReport = z.output<typeof healthReportsSchema>[number];
 
+/** As much of a door as its driver needs. */
+export type DrivenDoor = Pick<GatewayDoor, 'id' | 'name' | 'driver' | 'settings'>;
+
 export const checkResultSchema = findingSchema.extend({ checkId: id });
 
 declare module '../gateways/protocol' {
   interface ServerToGateway {
     /** Asks for one look at a controller that may not be saved yet. It never opens the door. */
-    'device:check': (check: { checkId: string; door: GatewayDoor }) => void;
+    'device:check': (check: { checkId: string; door: DrivenDoor }) => void;
   }
   interface GatewayRequests {
     'device:checked': { send: z.output<typeof checkResultSchema>; reply: null };

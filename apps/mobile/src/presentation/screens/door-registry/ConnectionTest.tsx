@@ -24,11 +24,6 @@ interface ConnectionTestProps {
   isValid?(): Promise<boolean>;
 }
 
-const incomplete: Verdict = {
-  tone: 'bad',
-  words: phrase('Check the fields marked above.', '请检查上方标出的内容。'),
-};
-
 function verdictOn({ trouble, contact }: Finding, expectsContact: boolean): Verdict {
   if (trouble) return { tone: 'bad', words: troubleAdvice[trouble] };
   if (expectsContact && !contact) {
@@ -47,17 +42,17 @@ export function ConnectionTest({ doorId, controller, isValid }: ConnectionTestPr
   const { driver, gatewayId = null, settings = {} } = controller;
   const body = { doorId, driver, gatewayId, settings };
   const subject = JSON.stringify(body);
-  const [last, setLast] = useState<Verdict & { subject: string }>();
+  const [last, setLast] = useState<(Verdict & { subject: string }) | null>(null);
 
-  async function judge(): Promise<Verdict> {
-    if (isValid && !(await isValid())) return incomplete;
+  async function judge(): Promise<Verdict | null> {
+    if (isValid && !(await isValid())) return null;
     return call(doorHealthApi.check, { body }).then(
       finding => verdictOn(finding, Boolean(settings.contact || settings.contactTopic)),
       (error: unknown) => ({ tone: 'bad', words: wordsFor(error) }),
     );
   }
 
-  const test = useAction(judge, { onDone: verdict => setLast({ ...verdict, subject }) });
+  const test = useAction(judge, { onDone: verdict => setLast(verdict && { ...verdict, subject }) });
   return (
     <Stack>
       {/* A verdict holds only for the settings that were tested. */}

@@ -27,7 +27,7 @@ interface ControllerFieldsProps {
 /** Which controller drives the door, through which gateway, and how to reach it. */
 export function ControllerFields({ form, door }: ControllerFieldsProps): ReactElement {
   const go = useGo();
-  const { control, setValue, clearErrors } = form;
+  const { control, setValue, clearErrors, getFieldState, trigger } = form;
   const [driver, gatewayId, settings] = useWatch({ control, name: ['driver', 'gatewayId', 'settings'] });
   const gateways = useList(gatewayApi.list, { all: true }).data;
   const onSite = (gateways ?? [])
@@ -44,6 +44,12 @@ export function ControllerFields({ form, door }: ControllerFieldsProps): ReactEl
     setValue('settings', settingsToEdit(driver, door));
     clearErrors('settings');
   }, [driver, door, setValue, clearErrors]);
+
+  // Marks left by a connection test go as their fields are put right.
+  const typed = JSON.stringify(settings);
+  useEffect(() => {
+    if (getFieldState('settings').invalid) void trigger('settings');
+  }, [typed, getFieldState, trigger]);
 
   const onlyChoice = isReal && onSite.length === 1 && (!gatewayId || builtIn) ? onSite[0]?.value : undefined;
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { Listing } from '@smart-community/core/directory/answering';
 import { categories, categoryNames, type ServicePhone } from '@smart-community/core/directory/entries';
 import { phrase } from '@smart-community/core/phrase';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import {
   arrangeDirectory,
   type DirectoryFilter,
@@ -63,7 +63,8 @@ function SectionRow({ heading, isLast, children }: DirectoryRow & { children: Re
   );
 }
 
-const idOf = ({ listing }: DirectoryRow): string => listing.id;
+// Rows hold no state, and keyed by place they are reused, not rebuilt, as a search narrows.
+const placeOf = (_row: DirectoryRow, index: number): string => String(index);
 
 /** The directory as someone living in `buildings` sees it. */
 export function DirectoryList({
@@ -107,7 +108,7 @@ export function DirectoryList({
     <>
       <FlatList
         data={rows}
-        keyExtractor={idOf}
+        keyExtractor={placeOf}
         renderItem={renderRow}
         ListHeaderComponent={
           listings.length > 0 ? (
@@ -115,7 +116,14 @@ export function DirectoryList({
               <SearchBox label={searchLabel} value={typed} onChange={setTyped} />
               {tiles.length > 0 && <EmergencyTiles listings={tiles} onCall={call} />}
               {filters.length > 2 && search.trim() === '' && (
-                <Pills options={filters} value={filter} onChange={setFilter} />
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  style={styles.filters}
+                  contentContainerStyle={styles.filterRow}
+                >
+                  <Pills options={filters} value={filter} onChange={setFilter} />
+                </ScrollView>
               )}
             </Stack>
           ) : null
@@ -126,7 +134,7 @@ export function DirectoryList({
           </Loaded>
         }
         initialNumToRender={12}
-        windowSize={5}
+        windowSize={3}
         refreshControl={usePullToRefresh()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={column}
@@ -145,6 +153,8 @@ export function DirectoryList({
 }
 
 const styles = StyleSheet.create({
+  filters: { marginHorizontal: -space.md },
+  filterRow: { paddingHorizontal: space.md },
   heading: { marginTop: 12, marginBottom: space.sm },
   first: { borderTopLeftRadius: corner.lg, borderTopRightRadius: corner.lg },
   last: { borderBottomLeftRadius: corner.lg, borderBottomRightRadius: corner.lg },

@@ -6,6 +6,7 @@ import { call } from '../../../data/api';
 import { Section } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { RowGroup } from '../../components/Rows';
+import { Words } from '../../components/Words';
 import { useAccount } from '../../hooks/account';
 import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
@@ -42,6 +43,11 @@ export default function StaffPage(): ReactElement {
             ))}
           </RowGroup>
         </Section>
+      )}
+      {invitations.length > 0 && (
+        <Words role="heading" weight="medium">
+          {phrase('On the staff', '在职员工')}
+        </Words>
       )}
     </ListPage>
   );

@@ -59,7 +59,7 @@ async function countHoldings(
     .selectFrom('passes')
     .select('id')
     .where('hostId', 'in', userIds)
-    .where('occupancyId', '=', leaving[0]!.occupancyId ?? '')
+    .where('unitId', '=', leaving[0]!.unitId ?? '')
     .where('revokedAt', 'is', null)
     .where('validTo', '>', now)
     .execute();

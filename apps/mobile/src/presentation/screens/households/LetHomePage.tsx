@@ -99,7 +99,10 @@ function Letting({ unitId, members }: Household): ReactElement {
             icon="confirmation-number"
             tone="bad"
             title={phrase('Visitor passes and invitations', '访客通行证和邀请')}
-            detail={phrase('All that this household has issued end.', '该家庭已发出的全部失效。')}
+            detail={phrase(
+              'Their passes end, as does every open invitation.',
+              '上述人员的通行证及所有待接受邀请均失效。',
+            )}
           />
         </RowGroup>
       </Section>

@@ -41,7 +41,7 @@ function Consequences({ people, staying, doors, keys, passes, invitations }: Mov
           <Row
             icon="qr-code"
             title={phrase(`Phone keys: ${keys}`, `手机钥匙：${keys} 把`)}
-            detail={phrase('My Code and Bluetooth at those doors', '上述门禁的一码通和蓝牙开门')}
+            detail={phrase('My Code and Bluetooth at those doors', '上述门禁的“我的码”和蓝牙开门')}
           />
           <Row
             icon="confirmation-number"

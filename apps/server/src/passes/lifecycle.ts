@@ -1,0 +1,57 @@
+import { phrase } from '@smart-community/core/phrase';
+import { notify } from '../inbox/notify';
+import type { Tx } from '../platform/database/store';
+import type { Server } from '../platform/server';
+import { announcePass, type PassRow } from './queries';
+
+/** Revokes the matching passes that have not yet expired. */
+export async function revokePasses(
+  server: Server,
+  tx: Tx,
+  match: { id: string } | { hostId: string; unitId: string },
+): Promise<void> {
+  const revoked = await tx
+    .updateTable('passes')
+    .set({ revokedAt: tx.now })
+    .where(where => where.and(match))
+    .where('revokedAt', 'is', null)
+    .where('validTo', '>', tx.now)
+    .returningAll()
+    .execute();
+  for (const pass of revoked) await announcePass(server, tx, pass);
+}
+
+/** Gateways report in any order, so the earliest use wins. Answers the pass if nobody had used it before. */
+async function noteUse(server: Server, tx: Tx, passId: string, at: number): Promise<PassRow | undefined> {
+  const update = tx.updateTable('passes').set({ firstUsedAt: at }).where('id', '=', passId).returningAll();
+  const first = await update.where('firstUsedAt', 'is', null).executeTakeFirst();
+  const changed = first ?? (await update.where('firstUsedAt', '>', at).executeTakeFirst());
+  if (changed) await announcePass(server, tx, changed);
+  return first;
+}
+
+async function tellHost(server: Server, tx: Tx, pass: PassRow, doorId: string): Promise<void> {
+  const { name } = await tx.selectFrom('doors').select('name').where('id', '=', doorId).executeTakeFirstOrThrow();
+  await notify(server, tx, {
+    communityId: pass.communityId,
+    userIds: [pass.hostId],
+    topic: 'visitors',
+    title: phrase(`${pass.visitorName} has arrived`, `${pass.visitorName}已到达`),
+    body: phrase(`Your visitor came in at ${name}.`, `您的访客已从“${name}”进入。`),
+    link: { screen: 'Pass', params: { id: pass.id } },
+  });
+}
+
+export function followHostsAndVisitors(server: Server): void {
+  server.hooks.on('membershipChanged', async (tx, { userId, unitId, occupancyId, status, livesHere }) => {
+    // An application has no occupancy, and so no passes.
+    if (unitId && occupancyId && (status !== 'active' || !livesHere))
+      await revokePasses(server, tx, { hostId: userId, unitId });
+  });
+
+  server.hooks.on('doorOpened', async (tx, { passId, doorId, at, isLate }) => {
+    if (!passId) return;
+    const arrived = await noteUse(server, tx, passId, at);
+    if (arrived && !isLate) await tellHost(server, tx, arrived, doorId);
+  });
+}

@@ -1,3 +1,29 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const passes: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Passes: undefined;
+    InviteVisitor: undefined;
+    Pass: { id: string };
+  }
+}
+
+export const passes: AppFeature = {
+  screens: {
+    Passes: lazy(() => import('./PassesPage')),
+    InviteVisitor: lazy(() => import('./InvitePage')),
+    Pass: lazy(() => import('./PassPage')),
+  },
+  homeTiles: [
+    {
+      screen: 'Passes',
+      label: phrase('Visitors', '访客'),
+      icon: 'person-add',
+      tone: 'good',
+      access: 'resident',
+      order: 10,
+    },
+  ],
+};

@@ -17,7 +17,7 @@ export const holdOpen: Extension = ({ uplink, doors, log, options: { clock } }) 
   async function keepUp(holdId: string, doorId: string): Promise<void> {
     // The server has just opened the door itself.
     let askedAt = clock.elapsed();
-    for (let failures = 0; ; ) {
+    for (let failures = 0; ;) {
       const pause = Math.max(0, askedAt + HOLD_PULSE_INTERVAL - clock.elapsed());
       await setTimeout(pause, undefined, { signal: stopping.signal });
       askedAt = clock.elapsed();
@@ -25,7 +25,9 @@ export const holdOpen: Extension = ({ uplink, doors, log, options: { clock } }) 
       if (left <= 0) return;
       // A late answer is no permission: the hold may have been ended since.
       const deadline = askedAt + Math.min(left, HOLD_PULSE_INTERVAL);
-      const result = await doors.open(doorId, () => (stopping.signal.aborted ? 0 : deadline - clock.elapsed()));
+      const result = await doors.open(doorId, () =>
+        stopping.signal.aborted ? 0 : deadline - clock.elapsed(),
+      );
       failures = result === 'accepted' ? 0 : failures + 1;
     }
   }

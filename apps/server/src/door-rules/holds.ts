@@ -48,13 +48,20 @@ async function breakOff(server: Server, match: HoldMatch): Promise<void> {
   if (!isAnyRunning) return;
   await store.write(async tx => {
     for (const { communityId, userId, doorId } of await endHolds(server, tx, match)) {
-      const { name } = await tx.selectFrom('doors').select('name').where('id', '=', doorId).executeTakeFirstOrThrow();
+      const { name } = await tx
+        .selectFrom('doors')
+        .select('name')
+        .where('id', '=', doorId)
+        .executeTakeFirstOrThrow();
       await notify(server, tx, {
         communityId,
         userIds: [userId],
         topic: 'doors',
         title: phrase(`${name} is no longer held open`, `“${name}”已停止常开`),
-        body: phrase('The hold-open was interrupted, so the door locks as usual.', '常开已中断，门已恢复正常上锁。'),
+        body: phrase(
+          'The hold-open was interrupted, so the door locks as usual.',
+          '常开已中断，门已恢复正常上锁。',
+        ),
       });
     }
   });
@@ -114,7 +121,11 @@ export function addHoldRoutes(server: Server): void {
         .onConflict(conflict => conflict.column('doorId').doUpdateSet(hold))
         .execute();
       const rules = await describeRules(tx, communityId, doorId, tx.now);
-      await audit(tx, caller, phrase(`Held ${rules.name} open for ${minutes} min`, `将“${rules.name}”常开 ${minutes} 分钟`));
+      await audit(
+        tx,
+        caller,
+        phrase(`Held ${rules.name} open for ${minutes} min`, `将“${rules.name}”常开 ${minutes} 分钟`),
+      );
       announceHold(server, tx, communityId);
       tx.afterCommit(() => gateways.send(gatewayId, 'hold:start', { holdId: hold.id, doorId }));
       return rules;

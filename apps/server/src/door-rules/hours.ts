@@ -11,7 +11,12 @@ import { flag, type Db } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
 
-export async function describeRules(db: Db, communityId: string, id: string, now: number): Promise<DoorRules> {
+export async function describeRules(
+  db: Db,
+  communityId: string,
+  id: string,
+  now: number,
+): Promise<DoorRules> {
   const door = await selectDoors(db, communityId)
     .select(['hours', 'isWayHome', isOccupied.as('occupied')])
     .where('doors.id', '=', id)
@@ -54,8 +59,14 @@ export function addHoursRoutes(server: Server): void {
         .returningAll()
         .executeTakeFirstOrThrow();
       await announceDoor(server, tx, door);
-      const rule = isWayHome ? phrase('the way home, at any hour', '回家必经之门，不限时段') : describeHours(hours);
-      await audit(tx, caller, joinPhrases([phrase(`Set the hours of ${name}`, `设置了“${name}”的开放时间`), rule], ': '));
+      const rule = isWayHome
+        ? phrase('the way home, at any hour', '回家必经之门，不限时段')
+        : describeHours(hours);
+      await audit(
+        tx,
+        caller,
+        joinPhrases([phrase(`Set the hours of ${name}`, `设置了“${name}”的开放时间`), rule], ': '),
+      );
       live.stale(tx, rooms.staff(caller.communityId, 'doors.watch'), doorRulesApi.get);
       return describeRules(tx, caller.communityId, id, tx.now);
     }),

@@ -31,7 +31,9 @@ const doorWithGroups = prepared((db, { id, communityId }: { id: string; communit
     .innerJoin('gateways', 'gateways.id', 'doors.gatewayId')
     .select(['doors.id', 'doors.name', 'onlineUntil'])
     .select(
-      sql<string | null>`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`.as('groups'),
+      sql<
+        string | null
+      >`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`.as('groups'),
     )
     .where('doors.id', '=', id)
     .where('doors.communityId', '=', communityId),
@@ -55,7 +57,9 @@ const takeHostsTurn = prepared((db, { hostId }: PassRow) =>
     .where('id', '=', hostId),
 );
 
-const passById = prepared((db, { id }: { id: string }) => db.selectFrom('passes').selectAll().where('id', '=', id));
+const passById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('passes').selectAll().where('id', '=', id),
+);
 
 const activePasses = prepared((db, { hostId, createdAt }: PassRow) =>
   db.selectFrom('passes').select('id').where('hostId', '=', hostId).where(hasStatus('active', createdAt)),

@@ -32,7 +32,12 @@ export function addHostRoutes(server: Server): void {
       .where('hostId', '=', caller.userId)
       .where('communityId', '=', caller.communityId);
     if (query.status) passes = passes.where(hasStatus(query.status, clock.now()));
-    const { items, next } = await fetchPage(passes, { by: ['createdAt', 'id'], direction: 'desc' }, query, row => row);
+    const { items, next } = await fetchPage(
+      passes,
+      { by: ['createdAt', 'id'], direction: 'desc' },
+      query,
+      row => row,
+    );
     const doors = await doorsOf(store.read, items);
     return { items: items.map(pass => presentPass(server, pass, doors)), next };
   });

@@ -31,7 +31,11 @@ async function noteUse(server: Server, tx: Tx, passId: string, at: number): Prom
 }
 
 async function tellHost(server: Server, tx: Tx, pass: PassRow, doorId: string): Promise<void> {
-  const { name } = await tx.selectFrom('doors').select('name').where('id', '=', doorId).executeTakeFirstOrThrow();
+  const { name } = await tx
+    .selectFrom('doors')
+    .select('name')
+    .where('id', '=', doorId)
+    .executeTakeFirstOrThrow();
   await notify(server, tx, {
     communityId: pass.communityId,
     userIds: [pass.hostId],

@@ -23,7 +23,10 @@ export type DoorRules = z.output<typeof doorRulesSchema>;
 export const doorHoursInput = z.object({
   // No hours at all would be a keep-locked command.
   hours: weeklyHoursSchema
-    .refine(spans => spans.length > 0, because('Give some hours, or null for always', '请填写时段，全天开放请传 null'))
+    .refine(
+      spans => spans.length > 0,
+      because('Give some hours, or null for always', '请填写时段，全天开放请传 null'),
+    )
     .nullable(),
   isWayHome: z.boolean(),
 });
@@ -47,7 +50,8 @@ export const doorRulesApi = {
   hold: route({
     method: 'POST',
     path: '/doors/:id/hold-open',
-    summary: 'Open a door and keep it unlocked for a set time. Answers as an unlock does if the door stays shut',
+    summary:
+      'Open a door and keep it unlocked for a set time. Answers as an unlock does if the door stays shut',
     access: 'doors.assist',
     body: z.object({ minutes: z.int().min(1).max(MAX_HOLD_MINUTES), tappedAt: instantInput.optional() }),
     reply: doorRulesSchema,
@@ -62,7 +66,12 @@ export const doorRulesApi = {
 };
 
 export const doorRulesProblems = {
-  homeHasNoHours: problem(409, 'home_has_no_hours', 'A home’s door has no opening hours', '入户门不能设置开放时间'),
+  homeHasNoHours: problem(
+    409,
+    'home_has_no_hours',
+    'A home’s door has no opening hours',
+    '入户门不能设置开放时间',
+  ),
   notHeld: problem(409, 'not_held', 'This door is not being held open', '此门当前未处于常开状态'),
 };
 

@@ -23,7 +23,10 @@ export interface PassLife {
 }
 
 /** Derived at each read, so that expiry needs no sweep. A pass that has yet to start is active. */
-export function statusOf({ validTo, allowsReentry, firstUsedAt, revokedAt }: PassLife, now: number): PassStatus {
+export function statusOf(
+  { validTo, allowsReentry, firstUsedAt, revokedAt }: PassLife,
+  now: number,
+): PassStatus {
   if (revokedAt !== null) return 'revoked';
   if (now >= validTo) return 'expired';
   return firstUsedAt === null || allowsReentry ? 'active' : 'used';

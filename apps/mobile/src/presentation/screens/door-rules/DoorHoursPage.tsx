@@ -47,7 +47,10 @@ function HoursForm({ rules: { id, name, hours, isWayHome } }: { rules: DoorRules
           form={form}
           name="isWayHome"
           label={phrase('This door is the way home', '回家必经之门')}
-          hint={phrase('Residents must pass it to get home, so hours never apply.', '住户回家必须经过此门，因此不受时段限制。')}
+          hint={phrase(
+            'Residents must pass it to get home, so hours never apply.',
+            '住户回家必须经过此门，因此不受时段限制。',
+          )}
         />
       </Panel>
       <Callout

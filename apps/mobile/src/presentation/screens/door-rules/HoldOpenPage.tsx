@@ -18,14 +18,17 @@ import { useRules } from './use-rules';
 
 const lengths = [5, 15, 30, 60, 120, MAX_HOLD_MINUTES].map(value => ({
   value,
-  label: value < 60 ? phrase(`${value} min`, `${value} 分钟`) : phrase(`${value / 60} h`, `${value / 60} 小时`),
+  label:
+    value < 60 ? phrase(`${value} min`, `${value} 分钟`) : phrase(`${value / 60} h`, `${value / 60} 小时`),
 }));
 
 function HoldControls({ rules: { id, name, hold, online } }: { rules: DoorRules }): ReactElement {
   const { moment } = useCommunityTime();
   const [minutes, setMinutes] = useState(15);
   const params = { id };
-  const start = useAction(() => call(doorRulesApi.hold, { params, body: { minutes, tappedAt: toIso(serverNow()) } }));
+  const start = useAction(() =>
+    call(doorRulesApi.hold, { params, body: { minutes, tappedAt: toIso(serverNow()) } }),
+  );
   const end = useAction(() => call(doorRulesApi.release, { params }), {
     success: phrase(`${name} locks again`, `${name}已恢复上锁`),
   });
@@ -38,9 +41,17 @@ function HoldControls({ rules: { id, name, hold, online } }: { rules: DoorRules 
               icon="lock-open"
               tone="caution"
               title={phrase(`${name} is held open`, `${name}常开中`)}
-              hint={joinPhrases([joinPhrases([phrase('Ends:', '截止：'), moment(hold.until)], ' '), hold.byName])}
+              hint={joinPhrases([
+                joinPhrases([phrase('Ends:', '截止：'), moment(hold.until)], ' '),
+                hold.byName,
+              ])}
             />
-            <ActionButton icon="lock" label={phrase('End it now', '立即结束')} busy={end.isBusy} onPress={end.run} />
+            <ActionButton
+              icon="lock"
+              label={phrase('End it now', '立即结束')}
+              busy={end.isBusy}
+              onPress={end.run}
+            />
           </>
         ) : (
           <Message icon="lock" title={name} hint={phrase('Not held open', '未处于常开状态')} />
@@ -50,7 +61,10 @@ function HoldControls({ rules: { id, name, hold, online } }: { rules: DoorRules 
         <Callout
           tone="caution"
           icon="cloud-off"
-          words={phrase('This door is offline. It can be held open once it is back.', '此门当前离线，恢复后才能常开。')}
+          words={phrase(
+            'This door is offline. It can be held open once it is back.',
+            '此门当前离线，恢复后才能常开。',
+          )}
         />
       )}
       <Panel>
@@ -85,7 +99,10 @@ export default function HoldOpenPage({ id }: Screens['HoldOpen']): ReactElement 
             <Message
               icon="lock"
               title={rules.name}
-              hint={phrase('People live here, so this door cannot be held open.', '该房屋已入住，不能设为常开。')}
+              hint={phrase(
+                'People live here, so this door cannot be held open.',
+                '该房屋已入住，不能设为常开。',
+              )}
             />
           ) : (
             <HoldControls rules={rules} />

@@ -10,7 +10,11 @@ export default function RuleRows({ door: { id, kind, occupied } }: Slots['doorSe
   const go = useGo();
   const { moment } = useCommunityTime();
   const rules = useRules(id).data;
-  const hours = rules && (rules.isWayHome ? phrase('The way home: any hour', '回家必经之门：不限时段') : describeHours(rules.hours));
+  const hours =
+    rules &&
+    (rules.isWayHome
+      ? phrase('The way home: any hour', '回家必经之门：不限时段')
+      : describeHours(rules.hours));
   return (
     <RowGroup>
       {kind !== 'home' && (

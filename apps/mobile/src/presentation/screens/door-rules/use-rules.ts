@@ -8,5 +8,7 @@ export function useRules(id: string): Reply<DoorRules> {
   const reply = useReply(doorRulesApi.get, { params: { id }, stored: false });
   const now = useNow(SECOND);
   const { data } = reply;
-  return data?.hold && Date.parse(data.hold.until) <= now ? { ...reply, data: { ...data, hold: null } } : reply;
+  return data?.hold && Date.parse(data.hold.until) <= now
+    ? { ...reply, data: { ...data, hold: null } }
+    : reply;
 }

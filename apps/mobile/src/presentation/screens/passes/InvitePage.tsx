@@ -56,7 +56,12 @@ function InviteForm({ doors }: { doors: Door[] }): ReactElement {
     <Page title={title} footer={<SubmitButton form={form} label={phrase('Create the pass', '生成通行证')} />}>
       <DraftNote form={form} />
       <Panel>
-        <TextField form={form} name="visitorName" label={phrase('Visitor’s name', '访客姓名')} autoCapitalize="words" />
+        <TextField
+          form={form}
+          name="visitorName"
+          label={phrase('Visitor’s name', '访客姓名')}
+          autoCapitalize="words"
+        />
         <Grid cellWidth={150} maxColumns={2}>
           <CalendarField form={form} name="date" mode="date" label={phrase('Visit date', '来访日期')} />
           <CalendarField form={form} name="time" mode="time" label={phrase('From', '开始时间')} />

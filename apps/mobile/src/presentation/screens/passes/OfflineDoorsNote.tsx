@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../components/Tag';
 
 /** A door hears of a pass, and of its revocation, only while it is online. */
-export function OfflineDoorsNote({ doors, isRevoked }: { doors: Pass['doors']; isRevoked?: boolean }): ReactElement | null {
+export function OfflineDoorsNote({
+  doors,
+  isRevoked,
+}: {
+  doors: Pass['doors'];
+  isRevoked?: boolean;
+}): ReactElement | null {
   const names = doors.filter(({ online }) => !online).map(({ name }) => name);
   if (names.length === 0) return null;
   const subject = `${names.join(', ')} ${names.length > 1 ? 'are' : 'is'} offline`;

@@ -28,7 +28,10 @@ function RevokeButton({ pass: { id, visitorName } }: { pass: Pass }): ReactEleme
   const revoke = useAction(() => call(passApi.revoke, { params: { id } }), {
     ask: {
       title: phrase('Revoke this pass?', '撤销此通行证？'),
-      message: phrase(`${visitorName}’s code, PIN and link stop working.`, `${visitorName}的二维码、密码和链接将失效。`),
+      message: phrase(
+        `${visitorName}’s code, PIN and link stop working.`,
+        `${visitorName}的二维码、密码和链接将失效。`,
+      ),
       action: label,
       isDestructive: true,
     },
@@ -45,30 +48,50 @@ function PassDetails({ pass }: { pass: Pass }): ReactElement {
     <>
       {(works || isRevoked) && <OfflineDoorsNote doors={pass.doors} isRevoked={isRevoked} />}
       <Panel gap="sm" style={styles.ticket}>
-        <Words size="title" weight="bold" center>{pass.visitorName}</Words>
+        <Words size="title" weight="bold" center>
+          {pass.visitorName}
+        </Words>
         <Tag {...statusTag(statusAt(pass, now))} />
         {works ? (
           <>
             <QrCode value={pass.code} label={phrase('The pass’s QR code', '通行证二维码')} size={240} />
-            <Words size="small" tone="quiet">{phrase('Keypad PIN', '键盘密码')}</Words>
-            <Words size="headline" weight="bold" center selectable>{spacedPin(pass.pin)}</Words>
+            <Words size="small" tone="quiet">
+              {phrase('Keypad PIN', '键盘密码')}
+            </Words>
+            <Words size="headline" weight="bold" center selectable>
+              {spacedPin(pass.pin)}
+            </Words>
           </>
         ) : (
           <Words tone="quiet" center>
-            {phrase('This pass has ended. For another visit, make a new one.', '此通行证已失效，如需再次来访请重新邀请。')}
+            {phrase(
+              'This pass has ended. For another visit, make a new one.',
+              '此通行证已失效，如需再次来访请重新邀请。',
+            )}
           </Words>
         )}
       </Panel>
       {works && <SharePass pass={pass} />}
       <RowGroup>
         {pass.firstUsedAt && (
-          <Row icon="login" tone="good" title={time.moment(pass.firstUsedAt)} detail={phrase('Arrived', '到达时间')} />
+          <Row
+            icon="login"
+            tone="good"
+            title={time.moment(pass.firstUsedAt)}
+            detail={phrase('Arrived', '到达时间')}
+          />
         )}
         <Row icon="schedule" title={validityOf(pass, time)} detail={visitRule(pass.allowsReentry)} />
         {pass.doors.length > 0 && (
-          <Row icon="meeting-room" title={pass.doors.map(({ name }) => name).join(' · ')} detail={phrase('Doors', '可通行的门')} />
+          <Row
+            icon="meeting-room"
+            title={pass.doors.map(({ name }) => name).join(' · ')}
+            detail={phrase('Doors', '可通行的门')}
+          />
         )}
-        {pass.plate && <Row icon="directions-car" title={pass.plate} detail={phrase('Car plate', '车牌号')} />}
+        {pass.plate && (
+          <Row icon="directions-car" title={pass.plate} detail={phrase('Car plate', '车牌号')} />
+        )}
       </RowGroup>
       {works && <RevokeButton pass={pass} />}
     </>

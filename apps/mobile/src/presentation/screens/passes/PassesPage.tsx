@@ -27,7 +27,8 @@ export default function PassesPage(): ReactElement {
       list={list}
       renderItem={pass => {
         const tag = statusTag(statusAt(pass, now));
-        const arrival = pass.firstUsedAt && joinPhrases([phrase('Arrived', '到达'), time.moment(pass.firstUsedAt)], ' ');
+        const arrival =
+          pass.firstUsedAt && joinPhrases([phrase('Arrived', '到达'), time.moment(pass.firstUsedAt)], ' ');
         return (
           <Row
             icon={pass.plate ? 'directions-car' : 'person'}

@@ -73,7 +73,12 @@ export function SharePass({ pass }: { pass: Pass }): ReactElement {
   return (
     <View>
       <Grid cellWidth={150} maxColumns={2}>
-        <ActionButton icon="link" label={phrase('Share link', '分享链接')} busy={asLink.isBusy} onPress={asLink.run} />
+        <ActionButton
+          icon="link"
+          label={phrase('Share link', '分享链接')}
+          busy={asLink.isBusy}
+          onPress={asLink.run}
+        />
         <ActionButton
           variant="tonal"
           icon="image"
@@ -86,14 +91,24 @@ export function SharePass({ pass }: { pass: Pass }): ReactElement {
         <Svg ref={picture} width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <Rect width={WIDTH} height={HEIGHT} fill={light.card} />
           <Rect width={WIDTH} height={130} fill={light.tones.brand.ink} />
-          <Line y={60} size={36} fill={light.onInk} isBold>{place}</Line>
-          <Line y={102} size={24} fill={light.onInk}>{heading}</Line>
+          <Line y={60} size={36} fill={light.onInk} isBold>
+            {place}
+          </Line>
+          <Line y={102} size={24} fill={light.onInk}>
+            {heading}
+          </Line>
           <G transform={`translate(${(WIDTH - QR_SIZE) / 2} 195)`}>
             <QrSvg value={pass.code} size={QR_SIZE} />
           </G>
-          <Line y={730} size={42} isBold>{pin}</Line>
-          <Line y={780} size={26}>{validity}</Line>
-          <Line y={822} size={20} fill={light.quiet}>{say(visitRule(pass.allowsReentry))}</Line>
+          <Line y={730} size={42} isBold>
+            {pin}
+          </Line>
+          <Line y={780} size={26}>
+            {validity}
+          </Line>
+          <Line y={822} size={20} fill={light.quiet}>
+            {say(visitRule(pass.allowsReentry))}
+          </Line>
         </Svg>
       </View>
     </View>

@@ -4,10 +4,17 @@ import { HOUR, instantAt, minutesOf } from '@smart-community/core/time';
 import { z } from 'zod';
 
 const timing = z.object({
-  date: z.string().refine(date => calendarDate.safeParse(date).success, because('Choose a date', '请选择日期')),
+  date: z
+    .string()
+    .refine(date => calendarDate.safeParse(date).success, because('Choose a date', '请选择日期')),
   time: timeOfDay,
   hours: typedNumber(
-    z.number().refine(hours => hours >= 1 && hours <= MAX_PASS_HOURS, because('From 1 to 24 hours', '请填写 1 至 24 小时')),
+    z
+      .number()
+      .refine(
+        hours => hours >= 1 && hours <= MAX_PASS_HOURS,
+        because('From 1 to 24 hours', '请填写 1 至 24 小时'),
+      ),
   ),
 });
 

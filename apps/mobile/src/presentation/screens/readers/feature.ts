@@ -1,3 +1,24 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const readers: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Rosters: undefined;
+  }
+}
+
+export const readers: AppFeature = {
+  screens: { Rosters: lazy(() => import('./RostersPage')) },
+  manageRows: [
+    {
+      screen: 'Rosters',
+      label: phrase('Working offline', '离线运行'),
+      icon: 'cloud-off',
+      access: 'doors.watch',
+      order: 85,
+      group: 'doors',
+    },
+  ],
+  slots: { doorSetup: { order: 40, access: 'doors.manage', Component: lazy(() => import('./ReaderSetup')) } },
+};

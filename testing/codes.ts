@@ -1,18 +1,11 @@
-import { encodeMyCode } from '@smart-community/core/doors/my-code';
-import { phoneKeyApi } from '@smart-community/core/doors/phone-keys';
 import { passApi } from '@smart-community/core/passes/api';
 import { HOUR, toIso } from '@smart-community/core/time';
-import { generateKeyPairSync, sign } from 'node:crypto';
 import { standInApi } from '../cli/stand-in/api';
+import { phoneKeyOf } from './phone-key';
 
 /** Registers a key for this person, and answers what makes their My Code for a given time. */
 export async function myCodeOf(person) {
-  const { publicKey, privateKey } = generateKeyPairSync('ed25519');
-  const { keyId } = await person.call(phoneKeyApi.register, {
-    body: { publicKey: publicKey.export({ format: 'jwk' }).x },
-  });
-  const codeAt = (issuedAt: number) =>
-    encodeMyCode({ userId: person.userId, keyId, issuedAt }, message => sign(null, message, privateKey));
+  const { keyId, codeAt } = await phoneKeyOf(person);
   return Object.assign(codeAt, { keyId });
 }
 

@@ -7,6 +7,7 @@ import { inbox } from './inbox/feature';
 import { people } from './people/feature';
 import { photos } from './photos/feature';
 import type { Feature } from './platform/server';
+import { metrics } from './platform/metrics';
 import { status } from './platform/status';
 import { doorHealth } from './door-health/feature';
 import { passes } from './passes/feature';
@@ -24,6 +25,7 @@ import { codeChecks } from './code-checks/feature';
 /** A feature comes after those whose tables it refers to. */
 export const features: Feature[] = [
   status,
+  metrics,
   communities,
   accounts,
   photos,

@@ -31,6 +31,7 @@ const environment = z
     MAIL_FROM: z.string().optional(),
     SMS_WEBHOOK_URL: secureUrl.optional(),
     SMS_WEBHOOK_TOKEN: z.string().optional(),
+    METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, 'TLS_CERT and TLS_KEY must be set together')

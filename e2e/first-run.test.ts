@@ -44,7 +44,7 @@ test('from the set-up link to an open door, a unit, its door and a paired gatewa
 
   await admin.tap('Close', 'Back', 'Doors', 'Add a door');
   await admin.fill({ Name: 'Door 1202' });
-  await admin.page.getByRole('radio', { name: 'Home' }).click();
+  await admin.page.getByRole('radio', { name: 'Home', exact: true }).click();
   await admin.tap('Building 3 · 1202', 'Gatehouse', 'Save', 'Door 1202', 'Test-open');
   await admin.sees('Door 1202 is open');
   expect(admin.page.url()).not.toContain('setup');

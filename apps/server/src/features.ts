@@ -14,7 +14,6 @@ import { passes } from './passes/feature';
 import { roster } from './roster/feature';
 import { doorRules } from './door-rules/feature';
 import { imports } from './imports/feature';
-import { joining } from './joining/feature';
 import { households } from './households/feature';
 import { staff } from './staff/feature';
 import { doorDesk } from './door-desk/feature';
@@ -39,7 +38,6 @@ export const features: Feature[] = [
   roster,
   doorRules,
   imports,
-  joining,
   households,
   staff,
   doorDesk,

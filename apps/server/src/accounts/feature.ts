@@ -4,6 +4,7 @@ import { HOUR } from '@smart-community/core/time';
 import { communityColumns } from '../communities/queries';
 import { presentMembership, selectMembers } from '../people/members';
 import type { Feature, Server } from '../platform/server';
+import { requireWholeAccount } from '../profile/reach';
 import { addOfficeCodeRoute } from './office-codes';
 import { admitPhones } from './phone-sockets';
 import { endSession, IDLE_LIFETIME, rotateTokens, signOut } from './sessions';
@@ -43,6 +44,7 @@ function addAccountRoutes(server: Server): void {
 
   router.add(accountApi.rename, ({ caller, body }) =>
     store.write(async tx => {
+      await requireWholeAccount(tx, caller);
       await tx.updateTable('users').set(body).where('id', '=', caller.userId).execute();
       return presentUser(await getUser(tx, caller.userId));
     }),

@@ -1,3 +1,14 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const imports: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    ImportUnits: undefined;
+  }
+}
+
+export const imports: AppFeature = {
+  screens: { ImportUnits: lazy(() => import('./ImportUnitsPage')) },
+  manageRows: [{ screen: 'ImportUnits', label: phrase('Import units', '导入房屋'), icon: 'upload-file', access: 'units.manage', order: 35, group: 'people' }],
+};

@@ -1,3 +1,0 @@
-import type { Feature } from '../platform/server';
-
-export const joining: Feature = { migrations: {}, tables: {}, register() {} };

@@ -4,6 +4,7 @@ import { addLobbySheetRoute } from './lobby-sheet';
 import { addManageRoutes } from './manage';
 import { addCheckReminders } from './reminders';
 import { addReportRoutes } from './reports';
+import { addSpreadsheetRoutes } from './spreadsheets';
 import { createDirectoryTables } from './tables';
 
 export const directory: Feature = {
@@ -13,6 +14,7 @@ export const directory: Feature = {
     addListRoute(server);
     addManageRoutes(server);
     addReportRoutes(server);
+    addSpreadsheetRoutes(server);
     addLobbySheetRoute(server);
     addCheckReminders(server);
   },

@@ -15,6 +15,7 @@ import {
 import { pageOf, pageQuery } from '../api/paging';
 import { problem } from '../api/problem';
 import { route } from '../api/route';
+import { importRoute } from '../imports/api';
 import { buildingName } from '../people/units';
 import { week, weeklyHoursSchema } from '../weekly-hours';
 import { categories, reportReasons, servicePhoneSchema, type Dialable } from './entries';
@@ -63,7 +64,12 @@ const holidayInput = z
 
 export const entryFields = {
   ...typedLine,
-  label: text(60),
+  label: text(60)
+    .overwrite(label => label.replace(/\s+/g, ' '))
+    .refine(
+      label => !/\p{Cc}/u.test(label),
+      because('Contains a character that is not text', '含有无效字符'),
+    ),
   category: z.enum(categories).default('other'),
   note: optionalText(200).default(''),
   otherNumbers: z
@@ -162,6 +168,15 @@ export const directoryManageApi = {
     access,
     query: pageQuery,
     reply: pageOf(phoneReportSchema),
+  }),
+  import: importRoute('service-phones', access),
+  export: route({
+    method: 'GET',
+    path: '/service-phones/export',
+    summary: 'The directory as a spreadsheet that the import reads back',
+    access,
+    query: z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx') }),
+    reply: 'file',
   }),
   lobbySheet: route({
     method: 'GET',

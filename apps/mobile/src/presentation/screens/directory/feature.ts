@@ -10,6 +10,7 @@ declare module '../../navigation/types' {
     DirectoryEditor: { id?: string };
     DirectoryPreview: undefined;
     DirectoryReview: undefined;
+    DirectoryImport: undefined;
   }
 }
 
@@ -20,6 +21,7 @@ export const directory: AppFeature = {
     DirectoryEditor: lazy(() => import('./manage/EntryEditorPage')),
     DirectoryPreview: lazy(() => import('./manage/PreviewPage')),
     DirectoryReview: lazy(() => import('./manage/ReviewPage')),
+    DirectoryImport: lazy(() => import('./manage/ImportPhonesPage')),
   },
   homeTiles: [
     {

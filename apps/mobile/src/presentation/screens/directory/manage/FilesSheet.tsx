@@ -9,11 +9,13 @@ import { Row, RowGroup } from '../../../components/Rows';
 import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../hooks/action';
 import { useSay } from '../../../hooks/appearance';
+import { useGo } from '../../../navigation/types';
 import { directoryTitle } from '../wording';
 
 const lobbySheet = phrase('Lobby sheet to print', '可打印的大堂告示');
 
 export function FilesSheet({ entries, onClose }: { entries: ServicePhone[]; onClose(): void }): ReactElement {
+  const go = useGo();
   const name = useSay()(directoryTitle);
   const { run: offer } = useAction((fetchFile: () => Promise<Blob>, extension: string) =>
     fetchFile()
@@ -22,8 +24,28 @@ export function FilesSheet({ entries, onClose }: { entries: ServicePhone[]; onCl
   );
   const buildings = entries.length > 0 ? [null, ...new Set(entries.flatMap(entry => entry.buildings))] : [];
   return (
-    <Sheet title={phrase('Print', '打印')} onClose={onClose}>
+    <Sheet title={phrase('Import and print', '导入导出')} onClose={onClose}>
       <RowGroup>
+        <Row
+          icon="upload-file"
+          title={phrase('Import a spreadsheet', '从表格导入')}
+          onPress={() => {
+            onClose();
+            go.navigate('DirectoryImport');
+          }}
+        />
+        {(['xlsx', 'csv'] as const).map(format => (
+          <Row
+            key={format}
+            icon="download"
+            title={
+              format === 'csv'
+                ? phrase('Export as CSV', '导出为 CSV')
+                : phrase('Export for Excel', '导出为 Excel')
+            }
+            onPress={() => offer(() => call(api.export, { query: { format } }), format)}
+          />
+        ))}
         {buildings.map(building => (
           <Row
             key={building ?? ''}

@@ -142,7 +142,7 @@ export default function ManageDirectoryPage(): ReactElement {
         <ActionButton
           compact
           variant="tonal"
-          label={phrase('Print', '打印')}
+          label={phrase('Import and print', '导入导出')}
           onPress={() => setShowsFiles(true)}
         />
       </Cluster>

@@ -16,9 +16,18 @@ function addUnitImport(server: Server): void {
     subject: phrase('units', '房屋'),
     maxRows: MAX_UNITS,
     columns: {
-      building: { heading: phrase('Building', '楼栋'), synonyms: ['楼号', '栋号', '楼栋号', '幢', '栋', 'Block'], required: true, fillsDown: true },
+      building: {
+        heading: phrase('Building', '楼栋'),
+        synonyms: ['楼号', '栋号', '楼栋号', '幢', '栋', 'Block'],
+        required: true,
+        fillsDown: true,
+      },
       entrance: { heading: phrase('Entrance', '单元'), synonyms: ['单元号', 'Staircase'], fillsDown: true },
-      number: { heading: phrase('Number', '房号'), synonyms: ['房间号', '门牌号', '室号', 'Room', 'Unit', 'Unit No', 'Apartment'], required: true },
+      number: {
+        heading: phrase('Number', '房号'),
+        synonyms: ['房间号', '门牌号', '室号', 'Room', 'Unit', 'Unit No', 'Apartment'],
+        required: true,
+      },
       area: { heading: phrase('Area', '面积'), synonyms: ['建筑面积', 'areaM2', 'Floor area'] },
     },
     readRow: row => ({
@@ -30,11 +39,17 @@ function addUnitImport(server: Server): void {
     keyOf: unitKey,
     describe: unitLabel,
     async plan(db, lines, { caller: { communityId } }) {
-      const stored = await db.selectFrom('units').select(['sortKey', 'areaM2']).where('communityId', '=', communityId).execute();
+      const stored = await db
+        .selectFrom('units')
+        .select(['sortKey', 'areaM2'])
+        .where('communityId', '=', communityId)
+        .execute();
       const areas = new Map(stored.map(unit => [unit.sortKey, unit.areaM2]));
       const units = lines.map(({ item }) => ({ ...item, sortKey: unitKey(item) }));
       // A blank area leaves the stored one alone.
-      const changed = units.filter(unit => !areas.has(unit.sortKey) || (unit.areaM2 !== null && unit.areaM2 !== areas.get(unit.sortKey)));
+      const changed = units.filter(
+        unit => !areas.has(unit.sortKey) || (unit.areaM2 !== null && unit.areaM2 !== areas.get(unit.sortKey)),
+      );
       const created = changed.filter(({ sortKey }) => !areas.has(sortKey)).length;
       return {
         created,
@@ -45,7 +60,11 @@ function addUnitImport(server: Server): void {
             await tx
               .insertInto('units')
               .values(slice.map(unit => ({ ...unit, id: newId(), communityId, createdAt: tx.now })))
-              .onConflict(conflict => conflict.columns(['communityId', 'sortKey']).doUpdateSet(({ ref }) => ({ areaM2: ref('excluded.areaM2') })))
+              .onConflict(conflict =>
+                conflict
+                  .columns(['communityId', 'sortKey'])
+                  .doUpdateSet(({ ref }) => ({ areaM2: ref('excluded.areaM2') })),
+              )
               .execute();
           }
         },

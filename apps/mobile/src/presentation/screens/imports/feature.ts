@@ -10,5 +10,14 @@ declare module '../../navigation/types' {
 
 export const imports: AppFeature = {
   screens: { ImportUnits: lazy(() => import('./ImportUnitsPage')) },
-  manageRows: [{ screen: 'ImportUnits', label: phrase('Import units', '导入房屋'), icon: 'upload-file', access: 'units.manage', order: 35, group: 'people' }],
+  manageRows: [
+    {
+      screen: 'ImportUnits',
+      label: phrase('Import units', '导入房屋'),
+      icon: 'upload-file',
+      access: 'units.manage',
+      order: 35,
+      group: 'people',
+    },
+  ],
 };

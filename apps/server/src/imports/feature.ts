@@ -36,8 +36,8 @@ function addUnitImport(server: Server): void {
       number: row.parse('number', number),
       areaM2: row.parse('area', areaM2, row.number('area')),
     }),
-    keyOf: unitKey,
-    describe: unitLabel,
+    keyOf: unit => unitKey(unit),
+    describe: unit => unitLabel(unit),
     async plan(db, lines, { caller: { communityId } }) {
       const stored = await db
         .selectFrom('units')

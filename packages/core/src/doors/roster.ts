@@ -2,12 +2,10 @@ import { z } from 'zod';
 import { done, id, instant, typedNumber } from '../api/fields';
 import { pageOf } from '../api/paging';
 import { route } from '../api/route';
-import { MINUTE } from '../time';
 import { rightsOf, type DoorRights, type HomeRights } from './access';
 import type { AccessReason } from './outcomes';
+import { VISIT_LENGTH } from '../passes/status';
 
-/** A pass without re-entry works at all its doors for this long after its first use. */
-export const VISIT_LENGTH = 15 * MINUTE;
 
 export interface RosterPerson {
   userId: string;

@@ -44,7 +44,9 @@ export async function xlsxFile(name: string, headings: string[], rows: SheetCell
   const { default: writeXlsx } = await import('write-excel-file/node');
   const data = [
     headings.map(value => ({ value, fontWeight: 'bold' as const })),
-    ...rows.map(row => row.map(value => (typeof value === 'string' ? { value, type: String, format: '@' } : value))),
+    ...rows.map(row =>
+      row.map(value => (typeof value === 'string' ? { value, type: String, format: '@' } : value)),
+    ),
   ];
   const layout = { stickyRowsCount: 1, columns: headings.map(() => ({ width: 20 })) };
   return {

@@ -6,7 +6,6 @@ import { rightsOf, type DoorRights, type HomeRights } from './access';
 import type { AccessReason } from './outcomes';
 import { VISIT_LENGTH } from '../passes/status';
 
-
 export interface RosterPerson {
   userId: string;
   /** Active ones. With no home, it is a staff membership. */

@@ -74,6 +74,13 @@ export function DoorSheet({ door, onClose }: { door: BoardDoor; onClose(): void 
             onPress={leaveFor(() => go.navigate('DoorOpeners', { id, name }))}
           />
         )}
+        {may('doors.assist') && (
+          <Row
+            icon="lock-open"
+            title={phrase('Hold open', '保持常开')}
+            onPress={leaveFor(() => go.navigate('HoldOpen', { id }))}
+          />
+        )}
         {may('doors.manage') && (
           <Row
             icon="settings"

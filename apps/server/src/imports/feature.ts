@@ -9,6 +9,9 @@ import { addImporter } from './importer';
 /** They are saved in one write, which must not hold up unlocks for long. */
 const MAX_UNITS = 5000;
 
+/** Some programs save building 3 as 3.0. */
+const code = (cell: string): string => cell.replace(/^(\d+)\.0+$/, '$1');
+
 function addUnitImport(server: Server): void {
   const { building, entrance, number, areaM2 } = unitInput.shape;
   addImporter(server, {
@@ -31,9 +34,9 @@ function addUnitImport(server: Server): void {
       area: { heading: phrase('Area', '面积'), synonyms: ['建筑面积', 'areaM2', 'Floor area'] },
     },
     readRow: row => ({
-      building: row.parse('building', building),
-      entrance: row.parse('entrance', entrance),
-      number: row.parse('number', number),
+      building: row.parse('building', building, code(row.cells.building)),
+      entrance: row.parse('entrance', entrance, code(row.cells.entrance)),
+      number: row.parse('number', number, code(row.cells.number)),
       areaM2: row.parse('area', areaM2, row.number('area')),
     }),
     keyOf: unit => unitKey(unit),

@@ -20,7 +20,7 @@ const workbook = await xlsxFile(
 );
 
 test.each([
-  ['plain CSV', Buffer.from('building,entrance,number,area\n5,1,0201,75.5\n5,2,0201,110\n')],
+  ['plain CSV', Buffer.from('building,entrance,number,area\n5,1,0201,75.5\n5.0,2.0,0201,110\n')],
   [
     'semicolons and decimal commas',
     Buffer.from('\ufeffBUILDING;Entrance;Number;Area\r\n5;1;0201;75,5\r\n\r\n5;2;0201;110\r\n'),

@@ -104,7 +104,7 @@ test('a refusal reads differently, on a phone that has yet to hear of the remova
   expect(world.pulses(gateId)).toBe(0);
 });
 
-test('field case 1: a tap made with no signal is not sent after the app restarts', async () => {
+test('field case 1: a tap held up past its deadline pulses nothing, even after the app restarts', async () => {
   const {
     gateId,
     residents: [resident],
@@ -113,9 +113,11 @@ test('field case 1: a tap made with no signal is not sent after the app restarts
   await phone.sees('Main gate');
   await phone.page.route('**/unlock', () => {});
   await phone.tap('Main gate');
-  await phone.sees('Opening…');
-  await phone.page.reload();
+  await phone.sees('Door did not respond');
+  // The phone's estimate of the server's clock may be a little ahead.
+  await phone.page.waitForTimeout(1000);
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.page.reload();
   await phone.tap('Home 1');
   await phone.sees('Home 1 is open');
   expect(world.pulses(gateId)).toBe(0);

@@ -45,3 +45,10 @@ jest.mock('react-native-camera-kit', () => ({
   Camera: 'Camera',
   CameraType: {},
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  requestAuthorization: jest.fn(),
+  getCurrentPosition: jest.fn((_found, failed) => failed({ code: 1, PERMISSION_DENIED: 1 })),
+}));

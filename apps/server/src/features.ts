@@ -20,6 +20,29 @@ import { doorDesk } from './door-desk/feature';
 import { profile } from './profile/feature';
 import { directory } from './directory/feature';
 import { codeChecks } from './code-checks/feature';
+import { joining } from './joining/feature';
+import { notices } from './notices/feature';
+import { conventions } from './conventions/feature';
+import { surveys } from './surveys/feature';
+import { classroom } from './classroom/feature';
+import { tickets } from './tickets/feature';
+import { vehicles } from './vehicles/feature';
+import { bills } from './bills/feature';
+import { chat } from './chat/feature';
+import { steward } from './steward/feature';
+import { stewardServices } from './steward-services/feature';
+import { rentals } from './rentals/feature';
+import { neighbors } from './neighbors/feature';
+import { events } from './events/feature';
+import { venues } from './venues/feature';
+import { borrowing } from './borrowing/feature';
+import { nearby } from './nearby/feature';
+import { elevators } from './elevators/feature';
+import { sensors } from './sensors/feature';
+import { environment } from './environment/feature';
+import { care } from './care/feature';
+import { cameras } from './cameras/feature';
+import { intercom } from './intercom/feature';
 
 /** A feature comes after those whose tables it refers to. */
 export const features: Feature[] = [
@@ -44,4 +67,27 @@ export const features: Feature[] = [
   profile,
   directory,
   codeChecks,
+  joining,
+  notices,
+  conventions,
+  surveys,
+  classroom,
+  tickets,
+  vehicles,
+  bills,
+  chat,
+  steward,
+  stewardServices,
+  rentals,
+  neighbors,
+  events,
+  venues,
+  borrowing,
+  nearby,
+  elevators,
+  sensors,
+  environment,
+  care,
+  cameras,
+  intercom,
 ];

@@ -3,8 +3,16 @@ import { done, id, instant, phraseSchema } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { route } from '../api/route';
 
-/** `security` covers sign-ins and changes to one's home, and cannot be muted. */
-export const inboxTopics = ['security', 'membership', 'visitors', 'doors', 'office'] as const;
+/** `security` covers sign-ins and changes to one's home. Neither it nor `care` can be muted. */
+export const inboxTopics = [
+  'security',
+  'membership',
+  'visitors',
+  'doors',
+  'office',
+  'neighbors',
+  'care',
+] as const;
 export type InboxTopic = (typeof inboxTopics)[number];
 
 /** The app screen that a message leads to. */

@@ -39,6 +39,19 @@ export const permissionHolders = {
   'log.read': ['admin', 'manager', 'guard'],
   'log.export': ['admin', 'manager'],
   'directory.manage': ['admin', 'manager'],
+  'content.manage': ['admin', 'manager'],
+  'tickets.manage': ['admin', 'manager'],
+  'tickets.work': ['admin', 'manager', 'guard', 'maintenance'],
+  'bills.manage': ['admin', 'manager', 'finance'],
+  'vehicles.manage': ['admin', 'manager'],
+  'vehicles.check': ['admin', 'manager', 'guard'],
+  'stewards.manage': ['admin', 'manager'],
+  'posts.moderate': ['admin', 'manager'],
+  'amenities.manage': ['admin', 'manager'],
+  'amenities.serve': ['admin', 'manager', 'guard'],
+  'devices.manage': ['admin', 'manager', 'maintenance'],
+  'cameras.manage': ['admin', 'manager'],
+  'care.respond': ['admin', 'manager', 'guard'],
 } as const satisfies Record<string, readonly Title[]>;
 export type Permission = keyof typeof permissionHolders;
 

@@ -35,7 +35,7 @@ export interface Entry {
   tone?: Tone;
 }
 
-export type ManageGroup = 'doors' | 'people' | 'services' | 'community';
+export type ManageGroup = 'doors' | 'people' | 'services' | 'life' | 'devices' | 'community';
 
 /** All that one feature adds to the app. Give `lazy()` components, so that a cold start loads only Home. */
 export interface AppFeature {

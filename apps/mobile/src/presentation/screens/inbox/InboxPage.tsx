@@ -11,6 +11,8 @@ import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
 
 const icons: Record<InboxTopic, IconName> = {
+  neighbors: 'forum',
+  care: 'favorite',
   security: 'shield',
   membership: 'how-to-reg',
   visitors: 'person-pin',

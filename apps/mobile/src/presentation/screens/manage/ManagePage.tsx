@@ -19,6 +19,8 @@ const groups: [ManageGroup, Phrase][] = [
   ['doors', phrase('Doors', '门禁')],
   ['people', phrase('People', '人员')],
   ['services', phrase('Services', '服务')],
+  ['life', phrase('Community life', '社区生活')],
+  ['devices', phrase('Devices', '设备')],
   ['community', phrase('Community', '小区')],
 ];
 

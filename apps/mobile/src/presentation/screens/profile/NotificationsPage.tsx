@@ -8,7 +8,7 @@ import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 
-const mutable: Record<Exclude<InboxTopic, 'security'>, { label: Phrase; detail: Phrase }> = {
+const mutable: Record<Exclude<InboxTopic, 'security' | 'care'>, { label: Phrase; detail: Phrase }> = {
   visitors: { label: phrase('Visitors', '访客'), detail: phrase('When a visitor arrives', '访客到达时') },
   membership: {
     label: phrase('Membership', '成员身份'),
@@ -16,6 +16,10 @@ const mutable: Record<Exclude<InboxTopic, 'security'>, { label: Phrase; detail: 
   },
   doors: { label: phrase('Doors', '门禁'), detail: phrase('Alarms and outages', '告警和故障') },
   office: { label: phrase('The office', '物业'), detail: phrase('News from the office', '物业消息') },
+  neighbors: {
+    label: phrase('Neighbors', '邻里'),
+    detail: phrase('Comments, events and bookings', '评论、活动和预约'),
+  },
 };
 
 export default function NotificationsPage(): ReactElement {
@@ -40,8 +44,8 @@ export default function NotificationsPage(): ReactElement {
       <Callout
         icon="shield"
         words={phrase(
-          'These apply to this phone, and muted messages still wait behind the bell. Sign-ins and changes to your home are always announced.',
-          '设置仅对本机生效，关闭提醒的消息仍可在消息列表中查看。登录和房屋变动始终会提醒。',
+          'These apply to this phone, and muted messages still wait behind the bell. Sign-ins, care alerts and changes to your home are always announced.',
+          '设置仅对本机生效，关闭提醒的消息仍可在消息列表中查看。登录、关怀告警和房屋变动始终会提醒。',
         )}
       />
     </Page>

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../navigation/types';
+
+export const conventions: AppFeature = {};

@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const classroom: Feature = { migrations: {}, tables: {}, register() {} };

@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const conventions: Feature = { migrations: {}, tables: {}, register() {} };

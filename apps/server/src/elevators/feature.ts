@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const elevators: Feature = { migrations: {}, tables: {}, register() {} };

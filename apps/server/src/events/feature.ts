@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const events: Feature = { migrations: {}, tables: {}, register() {} };

@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const neighbors: Feature = { migrations: {}, tables: {}, register() {} };

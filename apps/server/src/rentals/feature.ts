@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const rentals: Feature = { migrations: {}, tables: {}, register() {} };

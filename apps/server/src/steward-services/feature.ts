@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const stewardServices: Feature = { migrations: {}, tables: {}, register() {} };

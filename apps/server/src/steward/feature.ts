@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/server';
+
+export const steward: Feature = { migrations: {}, tables: {}, register() {} };

@@ -1,4 +1,9 @@
-import { codeCheckApi, judgeCode, type ListedKey } from '@smart-community/core/doors/code-checks';
+import {
+  codeCheckApi,
+  judgeCode,
+  type CodeCheck,
+  type ListedKey,
+} from '@smart-community/core/doors/code-checks';
 import { decodeMyCode, type MyCode } from '@smart-community/core/doors/my-code';
 import { toIso } from '@smart-community/core/time';
 import { verify } from 'node:crypto';
@@ -44,20 +49,32 @@ async function admittedKeys(
   });
 }
 
+/** Judges a scanned My Code. `userId` is its holder's, and is set only for someone who may enter. */
+export async function checkMyCode(
+  db: Db,
+  communityId: string,
+  text: string,
+  now: number,
+): Promise<CodeCheck & { userId?: string }> {
+  const code = decodeMyCode(text);
+  if (!code) return { verdict: 'invalid', person: null };
+  const [holder] = await admittedKeys(db, communityId, [code.keyId], now);
+  const verdict = judgeCode(code, holder?.key, now, isSignedBy);
+  if (!holder || verdict !== 'may_enter') return { verdict, person: null };
+  // Who it is comes from the key. The user id in the code is only what the phone says.
+  const members = await selectMembers(db)
+    .where('memberships.id', 'in', holder.membershipIds)
+    .orderBy('memberships.id')
+    .execute();
+  const [first] = members;
+  if (!first) return { verdict: 'unknown', person: null };
+  return { verdict, person: { name: first.name, places: members.map(placeOf) }, userId: first.userId };
+}
+
 export function addCheckRoutes({ router, store, clock }: Server): void {
   router.add(codeCheckApi.check, async ({ caller, body }) => {
-    const code = decodeMyCode(body.code);
-    if (!code) return { verdict: 'invalid', person: null };
-    const now = clock.now();
-    const [holder] = await admittedKeys(store.read, caller.communityId, [code.keyId], now);
-    const verdict = judgeCode(code, holder?.key, now, isSignedBy);
-    if (!holder || verdict !== 'may_enter') return { verdict, person: null };
-    // The name comes from the key. The user id in the code is only what the phone says.
-    const members = await selectMembers(store.read)
-      .where('memberships.id', 'in', holder.membershipIds)
-      .orderBy('memberships.id')
-      .execute();
-    return { verdict, person: { name: members[0]?.name ?? '', places: members.map(placeOf) } };
+    const { verdict, person } = await checkMyCode(store.read, caller.communityId, body.code, clock.now());
+    return { verdict, person };
   });
 
   router.add(codeCheckApi.keys, async ({ caller: { communityId }, query }) => {

@@ -5,6 +5,7 @@ import { Problem, problem, problems } from '../api/problem';
 import { route } from '../api/route';
 import { phrase } from '../phrase';
 import { DAY, HOUR } from '../time';
+import { typedPlate } from '../vehicles/plate';
 import { passStatuses } from './status';
 
 export const MAX_ACTIVE_PASSES = 10;
@@ -39,20 +40,7 @@ export type Pass = z.output<typeof passSchema>;
 /** The fields that the app's form shares with the request. */
 export const passDetails = z.object({
   visitorName: text(60),
-  // So that `沪a·12345` and `沪A12345` are one car.
-  plate: orNone(
-    text(20)
-      .transform(typed =>
-        typed
-          .normalize('NFKC')
-          .toUpperCase()
-          .replace(/[\s·•.-]/g, ''),
-      )
-      .refine(
-        plate => /^[\p{L}\p{N}]{1,20}$/u.test(plate),
-        because('Use only the plate’s letters and digits', '请只填写车牌上的文字和数字'),
-      ),
-  ),
+  plate: orNone(typedPlate),
   doorIds: z
     .array(id)
     .max(MAX_PASS_DOORS)

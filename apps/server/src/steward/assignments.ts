@@ -1,3 +1,4 @@
+import type { Dialable } from '@smart-community/core/directory/entries';
 import { sql } from 'kysely';
 import type { Db } from '../platform/database/store';
 
@@ -35,4 +36,8 @@ export function stewardOf(db: Db, unitId: string, now = 0): Promise<AssignedStew
     .orderBy(sql`assigned."unitId" is null`)
     .limit(1)
     .executeTakeFirst();
+}
+
+export function phoneOf({ phone }: Pick<AssignedSteward, 'phone'>): Dialable | null {
+  return phone === null ? null : (JSON.parse(phone) as Dialable);
 }

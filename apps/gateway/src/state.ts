@@ -25,6 +25,12 @@ const migrations = [
    create index passes_pinHash on passes (pinHash);
    create index passes_validTo on passes (validTo);
    create table facts (name text primary key, value text not null);`,
+  `create table sensors (id text primary key, sensor text not null);
+   create table sensorReports (
+     slot text primary key, id text not null unique, isRoutine integer not null,
+     at integer not null, report text not null
+   );
+   create index sensorReports_order on sensorReports (isRoutine, at);`,
 ];
 
 /** Opens all that a gateway remembers. With no folder it is kept in memory. */

@@ -12,6 +12,8 @@ export interface Letter {
   text: string;
   /** Given apart from the text, since SMS providers in China accept only templates. */
   code?: string;
+  /** A care alert's parts, for the same reason. */
+  alert?: { type: string; name: string };
 }
 
 export interface Courier {
@@ -43,11 +45,15 @@ async function sendMail(
   });
 }
 
-async function sendSms(url: string, token: string | undefined, { to, text, code }: Letter): Promise<void> {
+async function sendSms(
+  url: string,
+  token: string | undefined,
+  { to, text, code, alert }: Letter,
+): Promise<void> {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-    body: JSON.stringify({ to, text, code }),
+    body: JSON.stringify({ to, text, code, alert }),
     redirect: 'error',
     signal: AbortSignal.timeout(SEND_TIMEOUT),
   });

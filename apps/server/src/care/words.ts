@@ -1,0 +1,26 @@
+import { alertTitle, gatewayOfflineNote } from '@smart-community/core/care/alerts';
+import { unitLabel } from '@smart-community/core/people/units';
+import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
+import { localTime } from '@smart-community/core/time';
+import { getUnit } from '../people/units';
+import type { Db, Row } from '../platform/database/store';
+
+/** The time is in the words, since a press held up by an outage must not read as new. */
+export async function wordsOf(db: Db, alert: Row<'careAlerts'>): Promise<{ title: Phrase; body: Phrase }> {
+  const { communityId, unitId } = alert;
+  const { timezone } = await db
+    .selectFrom('communities')
+    .select('timezone')
+    .where('id', '=', communityId)
+    .executeTakeFirstOrThrow();
+  const { date, time } = localTime(alert.at, timezone);
+  return {
+    title: alertTitle(alert.type, alert.name, alert.hours),
+    body: joinPhrases([
+      unitId && unitLabel(await getUnit(db, communityId, unitId)),
+      `${date} ${time}`,
+      alert.gatewayOffline === 1 && gatewayOfflineNote,
+      phrase('Please check on them, and acknowledge in the app.', '请尽快查看情况，并在应用中确认。'),
+    ]),
+  };
+}

@@ -1,3 +1,38 @@
+import { HOUR } from '@smart-community/core/time';
 import type { Feature } from '../platform/server';
+import { addBillChanges } from './changes';
+import { adoptBills, reportArrears } from './debtors';
+import { addBillImport } from './import';
+import { addPaymentMethodRoutes } from './payment-methods';
+import { createBillTables } from './tables';
+import { addBillViews } from './views';
 
-export const bills: Feature = { migrations: {}, tables: {}, register() {} };
+export const bills: Feature = {
+  migrations: { '0340-bills': createBillTables },
+  tables: { bills: { by: 'claimedBy', onDeletion: 'keep' }, stagedBills: 'none', paymentMethods: 'none' },
+  register(server) {
+    const { hooks, sweeps, store } = server;
+    addBillViews(server);
+    addBillChanges(server);
+    addBillImport(server);
+    addPaymentMethodRoutes(server);
+
+    hooks.on('membershipChanged', (tx, membership) => adoptBills(server, tx, membership));
+    hooks.on('occupancyEnded', (tx, occupancy) => reportArrears(server, tx, occupancy));
+    hooks.on('accountDeleting', (tx, { userId }) =>
+      tx
+        .updateTable('bills')
+        .set({ claimedBy: null, claimNote: '' })
+        .where('claimedBy', '=', userId)
+        .execute(),
+    );
+    sweeps.add('abandoned bill imports', HOUR, now =>
+      store.write(tx =>
+        tx
+          .deleteFrom('stagedBills')
+          .where('createdAt', '<', now - HOUR)
+          .execute(),
+      ),
+    );
+  },
+};

@@ -1,3 +1,29 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const conventions: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    /** The version in force. */
+    Conventions: undefined;
+    ConventionVersions: undefined;
+    Convention: { id: string };
+    /** Starts from the version in force. */
+    ConventionEditor: undefined;
+  }
+}
+
+const entry = { label: phrase('Conventions', '邻里公约'), icon: 'gavel' } as const;
+
+export const conventions: AppFeature = {
+  screens: {
+    Conventions: lazy(() => import('./CurrentConventionPage')),
+    ConventionVersions: lazy(() => import('./VersionsPage')),
+    Convention: lazy(() => import('./ConventionPage')),
+    ConventionEditor: lazy(() => import('./ConventionEditorPage')),
+  },
+  homeTiles: [{ ...entry, screen: 'Conventions', tone: 'neutral', access: 'member', order: 54 }],
+  manageRows: [
+    { ...entry, screen: 'ConventionVersions', access: 'content.manage', order: 91, group: 'services' },
+  ],
+};

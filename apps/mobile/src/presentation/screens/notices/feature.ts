@@ -1,3 +1,27 @@
+import type { Notice } from '@smart-community/core/notices/api';
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const notices: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Notices: undefined;
+    Notice: { id: string };
+    NoticeEditor: { notice?: Notice };
+  }
+}
+
+const entry = { screen: 'Notices', label: phrase('Notices', '公告'), icon: 'campaign' } as const;
+
+export const notices: AppFeature = {
+  screens: {
+    Notices: lazy(() => import('./NoticesPage')),
+    Notice: lazy(() => import('./NoticePage')),
+    NoticeEditor: lazy(() => import('./NoticeEditorPage')),
+  },
+  homeTiles: [{ ...entry, access: 'applicant', order: 13 }],
+  manageRows: [{ ...entry, access: 'content.manage', order: 1, group: 'services' }],
+  slots: {
+    homeSection: { order: 20, access: 'applicant', Component: lazy(() => import('./LatestNotices')) },
+  },
+};

@@ -73,15 +73,13 @@ export function addReadingRoutes({ router, store, live }: Server): void {
     });
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     return {
-      items: rows
-        .slice(0, limit)
-        .map(row => ({
-          id: row.id,
-          communityId,
-          title: row.title,
-          publishedAt: toIso(row.createdAt),
-          read: Boolean(row.read),
-        })),
+      items: rows.slice(0, limit).map(row => ({
+        id: row.id,
+        communityId,
+        title: row.title,
+        publishedAt: toIso(row.createdAt),
+        read: Boolean(row.read),
+      })),
       next: last ? cursorAfter([last.createdAt, last.id]) : null,
     };
   });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, IconButton } from '../Buttons';
 import { TextBox, type TextBoxProps } from '../Inputs';
 import { Panel, Stack } from '../Layout';
-import { Callout } from '../Tag';
 import { Words } from '../Words';
 import { Labelled, type FieldProps } from './Fields';
 
@@ -42,7 +41,7 @@ export function PanelsField<Values extends FieldValues, Item extends object>({
   max,
   children,
 }: PanelsFieldProps<Values, Item>): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, formState } = useController({ control: form.control, name });
   const items: Item[] = field.value;
 
   function panelOf(item: Item, index: number): ReactElement {
@@ -53,7 +52,7 @@ export function PanelsField<Values extends FieldValues, Item extends object>({
     const change = (changes: Partial<Item>): void => put({ ...item, ...changes }, index);
     const about = (words: Phrase): Phrase => joinPhrases([title, words], ': ');
     const textField: PanelItem<Item>['textField'] = (key, label, { hint, ...input } = {}) => {
-      const error: string | undefined = get(fieldState.error, `${index}.${key}.message`);
+      const error: string | undefined = get(formState.errors, `${name}.${index}.${key}.message`);
       return (
         <Labelled {...{ label, hint, error }}>
           <TextBox
@@ -93,14 +92,6 @@ export function PanelsField<Values extends FieldValues, Item extends object>({
   return (
     <Stack gap="md">
       {items.map(panelOf)}
-      {fieldState.invalid && (
-        <Callout
-          tone="bad"
-          words={
-            fieldState.error?.message ?? phrase('Check the fields marked above.', '请检查上方标出的内容。')
-          }
-        />
-      )}
       {items.length < max && (
         <ActionButton
           variant="tonal"

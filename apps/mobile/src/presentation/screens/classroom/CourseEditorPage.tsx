@@ -1,12 +1,14 @@
 import { courseApi, courseInput, MAX_LESSONS } from '@smart-community/core/classroom/api';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
 import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { PanelsField } from '../../components/forms/PanelsField';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
+import { Callout } from '../../components/Tag';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 import { lessonLabel } from './wording';
@@ -31,11 +33,17 @@ export default function CourseEditorPage({ course }: Screens['CourseEditor']): R
     success: course ? phrase('Saved', '已保存') : phrase('Published', '已发布'),
     onDone: () => go.goBack(),
   });
+  const { errors } = useFormState({ control: form.control });
   return (
     <Page
       title={course ? phrase('Edit the course', '编辑课程') : phrase('New course', '新建课程')}
       footer={
-        <SubmitButton form={form} label={course ? phrase('Save', '保存') : phrase('Publish', '发布')} />
+        <>
+          {errors.lessons && (
+            <Callout tone="bad" words={phrase('Check the lessons marked above.', '请检查上方标出的课时。')} />
+          )}
+          <SubmitButton form={form} label={course ? phrase('Save', '保存') : phrase('Publish', '发布')} />
+        </>
       }
     >
       <DraftNote form={form} />

@@ -29,7 +29,7 @@ function Answering({ survey, reply }: { survey: Survey; reply: Reply<Survey> }):
       call(surveyApi.submit, { params: { id }, body: { ...schema.parse(values), requestId } }),
     success: phrase('Thank you', '感谢参与'),
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'answers' });
+  const { field, fieldState, formState } = useController({ control: form.control, name: 'answers' });
   const unanswered = phrase('Some questions above still need an answer.', '上方还有问题未作答。');
   const footer = (
     <>
@@ -47,7 +47,7 @@ function Answering({ survey, reply }: { survey: Survey; reply: Reply<Survey> }):
           question={question}
           ordinal={index + 1}
           answer={field.value[question.id]}
-          error={get(fieldState.error, `${question.id}.message`)}
+          error={get(formState.errors, `answers.${question.id}.message`)}
           onChange={answer => field.onChange({ ...field.value, [question.id]: answer })}
         />
       ))}

@@ -51,6 +51,7 @@ export default defineConfig({
     extensions,
     alias: [
       { find: /^react-native$/, replacement: web('react-native.js') },
+      { find: 'react-native/Libraries/Blob/Blob', replacement: web('blob.js') },
       // ui-lib reaches these only for props that the kit never sets. Metro loads them on demand too.
       { find: /^.*\/incubator\/TouchableOpacity$|^react-native-reanimated$/, replacement: web('unused.js') },
     ],

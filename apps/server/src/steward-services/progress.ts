@@ -5,7 +5,7 @@ import {
   nextStatuses,
   openStatuses,
   residentMayCancel,
-  type OrderStatus,
+  type OrderStep,
 } from '@smart-community/core/steward-services/rules';
 import { audit } from '../audit/record';
 import { notify } from '../inbox/notify';
@@ -37,7 +37,7 @@ function ordersInCareOf(db: Db, { communityId, userId, title }: Caller): OrderQu
   return may(title, 'stewards.manage') ? all : all.where('stewardId', '=', userId);
 }
 
-async function moveOrder(server: Server, tx: Tx, order: OrderRow, status: OrderStatus): Promise<OrderRow> {
+async function moveOrder(server: Server, tx: Tx, order: OrderRow, status: OrderStep): Promise<OrderRow> {
   if (!nextStatuses[order.status].includes(status)) throw serviceProblems.wrongState();
   await tx.updateTable('serviceOrders').set({ status }).where('id', '=', order.id).execute();
   announceOrder(server, tx, order);

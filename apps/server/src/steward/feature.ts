@@ -15,10 +15,12 @@ function addResidentRoutes({ router, store, clock }: Server): void {
     return { unitId, unit: { building, entrance, number }, steward };
   }
 
-  router.add(stewardApi.mine, async ({ caller: { communityId, homes } }) => ({
-    items: await Promise.all(homes.map(({ unitId }) => describeHome(communityId, unitId))),
-    next: null,
-  }));
+  router.add(stewardApi.mine, async ({ caller }) => {
+    const main = homeOf(caller);
+    const homes = [main, ...caller.homes.filter(home => home !== main)];
+    const items = await Promise.all(homes.map(({ unitId }) => describeHome(caller.communityId, unitId)));
+    return { items, next: null };
+  });
 
   router.add(stewardApi.openChat, ({ caller, body }) =>
     store.write(async tx => {

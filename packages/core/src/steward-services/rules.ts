@@ -8,6 +8,7 @@ const [FIRST_HOUR, CLOSING_HOUR] = [8, 20];
 
 export const orderStatuses = ['requested', 'accepted', 'done', 'cancelled'] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
+export type OrderStep = Exclude<OrderStatus, 'requested'>;
 export const openStatuses: OrderStatus[] = ['requested', 'accepted'];
 
 export const orderStatusNames: Record<OrderStatus, Phrase> = {
@@ -18,7 +19,7 @@ export const orderStatusNames: Record<OrderStatus, Phrase> = {
 };
 
 /** Where staff may take an order from each state. */
-export const nextStatuses: Record<OrderStatus, OrderStatus[]> = {
+export const nextStatuses: Record<OrderStatus, OrderStep[]> = {
   requested: ['accepted', 'cancelled'],
   accepted: ['done', 'cancelled'],
   done: [],

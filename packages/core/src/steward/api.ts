@@ -22,7 +22,7 @@ export const stewardApi = {
   mine: route({
     method: 'GET',
     path: '/stewards',
-    summary: 'The steward of each of the caller’s homes',
+    summary: 'The steward of each of the caller’s homes, first the one that they live in',
     access: 'resident',
     reply: pageOf(homeStewardSchema),
   }),

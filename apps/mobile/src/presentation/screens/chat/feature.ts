@@ -1,3 +1,10 @@
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const chat: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Chat: { id: string };
+  }
+}
+
+export const chat: AppFeature = { screens: { Chat: lazy(() => import('./ChatPage')) } };

@@ -15,15 +15,8 @@ import type { Feature, Server } from '../platform/server';
 import { pendingRemovals } from './pending';
 import { keepRostersCurrent } from './sync';
 
-declare module '../platform/hooks' {
-  interface HookPayloads {
-    /** A gateway confirmed that it holds the latest removals. */
-    rosterConfirmed: { communityId: string };
-  }
-}
-
 function hearGateways(server: Server): void {
-  const { gateways, store, live, hooks } = server;
+  const { gateways, store, live } = server;
   const showChange = (tx: Tx, communityId: string): void =>
     live.stale(tx, rooms.staff(communityId, 'doors.watch'), rosterApi.status, deskApi.board);
 
@@ -34,7 +27,6 @@ function hearGateways(server: Server): void {
         .set({ rosterAt: Math.min(asOf, tx.now) })
         .where('id', '=', gatewayId)
         .execute();
-      await hooks.run('rosterConfirmed', tx, { communityId });
       showChange(tx, communityId);
       return null;
     }),

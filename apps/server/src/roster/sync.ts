@@ -1,6 +1,6 @@
 import { DAY } from '@smart-community/core/time';
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { GatewayLink } from '../gateways/hub';
 import { inSlices } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
@@ -18,6 +18,9 @@ declare module '../platform/cluster' {
     rosterChanged: Change;
   }
 }
+
+/** Each message costs a gateway a disk sync, so in a rush of passes the next ones gather for this long. */
+const RUSH_PAUSE = 25;
 
 type Ids = Record<Change['kind'], string[]>;
 
@@ -78,9 +81,10 @@ export function keepRostersCurrent({ store, gateways, cluster, hooks, clock }: S
       if (!waiting.has(link)) {
         const ids: Ids = { people: [], passes: [] };
         waiting.set(link, ids);
-        void link.inTurn(() => {
+        void link.inTurn(async () => {
           waiting.delete(link);
-          return send(link, ids, clock.now());
+          await send(link, ids, clock.now());
+          if (ids.passes.length > 1) await setTimeout(RUSH_PAUSE);
         });
       }
       waiting.get(link)![kind].push(id);

@@ -1,4 +1,5 @@
 import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
+import { statementsBehind } from './sqlite-statements';
 import type { Db } from './store';
 
 class Placeholder {
@@ -15,13 +16,17 @@ export function prepared<Params extends object, Selected>(
   build: (db: Db, params: Params) => Compilable<Selected>,
 ): (db: Db, params: Params) => Promise<QueryResult<Selected>> {
   const byEngine = new WeakMap<object, CompiledQuery<Selected>>();
-  return (db, params) => {
+  return async (db, params) => {
     const executor = db.getExecutor();
     let compiled = byEngine.get(executor.adapter);
     if (!compiled) byEngine.set(executor.adapter, (compiled = build(db, placeholders as Params).compile()));
     const parameters = compiled.parameters.map(value =>
       value instanceof Placeholder ? params[value.name as keyof Params] : value,
     );
-    return executor.executeQuery({ ...compiled, parameters });
+    const statement = statementsBehind.get(db)?.(compiled.sql);
+    if (!statement) return executor.executeQuery({ ...compiled, parameters });
+    return statement.reader
+      ? { rows: statement.all(parameters) as Selected[] }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   };
 }

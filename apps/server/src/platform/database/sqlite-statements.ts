@@ -69,9 +69,14 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
+/** Each SQLite handle's statements, for queries that need none of Kysely's layers. */
+export const statementsBehind = new WeakMap<object, Prepare>();
+
 /** A Kysely handle whose migrations are all or nothing. */
 export function kyselyOver(prepare: Prepare): Db {
   const dialect = new SqliteDialect({ database: { prepare, close: () => {} } });
   dialect.createAdapter = () => new TransactionalDdlAdapter();
-  return new Kysely<Tables>({ dialect });
+  const db = new Kysely<Tables>({ dialect });
+  statementsBehind.set(db, prepare);
+  return db;
 }

@@ -2,6 +2,9 @@ import Database from 'better-sqlite3';
 import { kyselyOver, readingFromEither, statementsOf, type Prepare } from './sqlite-statements';
 import { runEffects, type Store, type StoreHost, type Tx } from './store';
 
+/** A checkpoint stops the server for as long as it has pages to copy, so a lull is used for a small one. */
+const LULL = 500;
+
 interface QueuedWrite {
   work(tx: Tx): Promise<unknown>;
   resolve(result: unknown): void;
@@ -14,6 +17,7 @@ class GroupCommitter {
   private effects: (() => void)[] = [];
   private readonly tx: Tx;
   private readonly control: Record<'begin' | 'commit' | 'mark' | 'keep' | 'undo', Database.Statement>;
+  readonly lull = setTimeout(() => this.checkpoint(), LULL).unref();
   draining: Promise<void> | null = null;
 
   constructor(
@@ -45,6 +49,12 @@ class GroupCommitter {
       await this.commitTogether(this.queue.splice(0));
     }
     this.draining = null;
+    this.lull.refresh();
+  }
+
+  private checkpoint(): void {
+    if (this.connection.inTransaction) return;
+    runEffects([() => this.connection.pragma('wal_checkpoint(passive)')], this.host);
   }
 
   private async commitTogether(batch: QueuedWrite[]): Promise<void> {
@@ -90,7 +100,7 @@ export function openSqlite(file: string, host: StoreHost): Store {
   writer.pragma('foreign_keys = ON');
   // A second connection keeps reads from seeing, or waiting for, a commit in progress.
   const reader = writer.memory ? writer : new Database(file, { readonly: true });
-  // A checkpoint copies each page once, however often it changed, so fewer and larger ones cost less.
+  // With no lull, fewer and larger checkpoints cost less: each copies a page once, however often it changed.
   writer.pragma('wal_autocheckpoint = 8000');
   writer.pragma('temp_store = MEMORY');
   const onWriter = statementsOf(writer);
@@ -102,6 +112,7 @@ export function openSqlite(file: string, host: StoreHost): Store {
     write: work => committer.write(work),
     async close() {
       await committer.draining;
+      clearTimeout(committer.lull);
       reader.close();
       writer.close();
     },

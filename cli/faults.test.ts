@@ -3,6 +3,8 @@ import { doorRegistryApi } from '@smart-community/core/doors/registry';
 import { photoApi } from '@smart-community/core/files/api';
 import { gatewayApi } from '@smart-community/core/gateways/api';
 import { idOfRequest } from '@smart-community/core/ids';
+import { inboxApi } from '@smart-community/core/inbox/api';
+import { DAY } from '@smart-community/core/time';
 import { membershipApi } from '@smart-community/core/people/memberships';
 import { unitApi } from '@smart-community/core/people/units';
 import { sql } from 'kysely';
@@ -50,7 +52,7 @@ async function deployment() {
   await startGateway('--server', server.url, '--pair', pairingCode);
   const pulses = () =>
     gateways.flatMap(({ lines }) => lines).filter(line => line.includes('simulated door opened')).length;
-  return { server, startServer, gateways, startGateway, estate, admin, door: { id }, pulses };
+  return { server, startServer, gateways, startGateway, estate, admin, door: { id }, pulses, env };
 }
 
 async function everything(client, route) {
@@ -142,6 +144,24 @@ test.runIf(onPostgres)('a lost database gives a clear error, and the server reco
   await expect(admin.call(doorApi.mine)).rejects.toMatchObject({ status: 503, code: 'storage_away' });
   await administer(`alter database ${name} allow_connections true`);
   expect(await admin.call(doorApi.unlock, { params: { id: gateId }, body: {} })).toEqual({ result: 'ok' });
+});
+
+test.runIf(onPostgres)('timed rules act once, though two servers sweep together', async () => {
+  const { server, startServer, estate, env } = await deployment();
+  const other = await startServer('0', 'other');
+  await administer(
+    `update memberships set "endsAt" = ${Date.now() + 20 * DAY} where role = 'resident'`,
+    env.DATABASE_URL,
+  );
+  for (const days of [10, 11]) {
+    const body = { advanceMs: days * DAY };
+    await Promise.all([server, other].map(({ url }) => new ApiClient(url).call(standInApi.clock, { body })));
+  }
+  for (const { accessToken } of estate.residents) {
+    const { items } = await new ApiClient(other.url, accessToken).call(inboxApi.list);
+    const titles = items.map(({ title }) => title.en).filter(title => /ends soon|has ended/.test(title));
+    expect(titles).toEqual(['A membership has ended', 'Your access ends soon']);
+  }
 });
 
 test.runIf(onPostgres)('two servers act as one, and either may die', async () => {

@@ -102,6 +102,28 @@ test('favourites and recents outlast a restart, and an entry saves as a contact 
   await phone.sees('010-5555 0101');
 });
 
+test('a number is copied, and an entry shared', async () => {
+  const { residents } = await estateWithPhones();
+  const phone = await openPhone({ as: residents[0] });
+  await phone.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const clipboard = () => phone.page.evaluate('navigator.clipboard.readText()');
+  await phone.tap('Phones', '电梯救援', /^Copy/);
+  await expect.poll(clipboard).toMatch(/^400\D?555\D?0103$/);
+  await phone.tap('电梯救援', 'Share');
+  await expect.poll(clipboard).toMatch(/^Stand-in Court\n电梯救援\n400/);
+});
+
+test('a manager imports numbers from a file, and a resident sees them', async () => {
+  const { admin, residents } = await world.estate();
+  const [office, phone] = [await openPhone({ as: admin }), await openPhone({ as: residents[0] })];
+  await phone.tap('Phones');
+  await office.tap('Manage', 'Service phones', 'Import and print', 'Import a spreadsheet');
+  const buffer = Buffer.from('名称,电话\n物业前台,010-5555 0100\n供电服务,９５５９８\n');
+  await office.pick(/^Choose/, { name: 'phones.csv', mimeType: 'text/csv', buffer });
+  await office.tap('Import 2 rows');
+  expect(await dialledBy(phone, 'Call 供电服务')).toBe('tel:95598');
+});
+
 test('a wrong number goes from a resident’s report to its correction', async () => {
   const estate = await estateWithPhones();
   const resident = await openPhone({ as: estate.residents[0] });

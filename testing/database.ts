@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 
-export async function administer(statement: string) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+export async function administer(statement: string, url = process.env.TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }

@@ -18,17 +18,13 @@ const imageSources: Plugin = {
   },
 };
 
-/** A phone has every screen on board. The browser fetches the rest when idle, to have them offline. */
-const prefetchScreens: Plugin = {
-  name: 'prefetch-screens',
-  transformIndexHtml: (html, { bundle = {} }) =>
-    Object.keys(bundle)
-      .filter(file => file.endsWith('.js') && !html.includes(file))
-      .map(file => ({
-        tag: 'link',
-        attrs: { rel: 'prefetch', href: `/${file}`, crossorigin: true },
-        injectTo: 'body',
-      })),
+/** Lists the screens' files, for `web/main.js` to fetch ahead. */
+const listScreens: Plugin = {
+  name: 'list-screens',
+  generateBundle(_options, bundle) {
+    const files = Object.keys(bundle).filter(file => file.endsWith('.js'));
+    this.emitFile({ type: 'asset', fileName: 'screens.json', source: JSON.stringify(files) });
+  },
 };
 
 const precompress: Plugin = {
@@ -45,7 +41,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 export default defineConfig({
   root: web(''),
-  plugins: [imageSources, prefetchScreens, precompress],
+  plugins: [imageSources, listScreens, precompress],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions,

@@ -35,12 +35,3 @@ export function uploadPhotos(uris: string[]): Promise<string[]> {
     }),
   );
 }
-
-export function toDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { toDataUri } from './data-uri';
 
 /** `copied` and `saved` happen only in a browser, which may have no share sheet. */
 export type Shared = 'offered' | 'copied' | 'saved';
@@ -24,12 +25,7 @@ async function shareData(dataUri: string, name: string): Promise<Shared> {
 export const shareImage = shareData;
 
 export async function shareFile(blob: Blob, name: string): Promise<Shared> {
-  const dataUri = await new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(new Error(`${name} could not be read`));
-    reader.readAsDataURL(blob);
-  });
+  const dataUri = await toDataUri(blob);
   // The share sheet takes a type's parameters, such as its charset, for part of its name.
   return shareData(dataUri.replace(/^(data:[^;,]*)[^,]*;base64,/, '$1;base64,'), name);
 }

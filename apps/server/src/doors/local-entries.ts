@@ -13,14 +13,18 @@ export async function storeLocalEntry(
   { attemptId: id, doorId, reason }: AttemptReport,
   entry: LocalEntry,
 ): Promise<Row<'accessEvents'> | undefined> {
-  // A door retired during an outage has no gateway, and its entries still count.
+  // The entries of a door that was retired or moved during an outage still count.
   const door = await tx
     .selectFrom('doors')
     .select('id')
     .where(where =>
       where
         .and({ id: doorId, communityId })
-        .and(where('gatewayId', '=', gatewayId).or('gatewayId', 'is', null)),
+        .and(
+          where('gatewayId', '=', gatewayId)
+            .or('gatewayId', 'is', null)
+            .or('formerGatewayId', '=', gatewayId),
+        ),
     )
     .executeTakeFirst();
   if (!door) return undefined;

@@ -111,6 +111,7 @@ export async function saveDoor(
     sortKey: doorSortKey(kind, name),
     settings: JSON.stringify(settings),
     deviceId,
+    ...(before && before.gatewayId !== gatewayId && { formerGatewayId: before.gatewayId }),
   };
   const write = before
     ? tx.updateTable('doors').set(fields).where('id', '=', id)

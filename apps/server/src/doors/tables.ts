@@ -24,6 +24,8 @@ declare module '../platform/database/store' {
       /** Null once retired, as is `deviceId`. */
       gatewayId: string | null;
       deviceId: string | null;
+      /** The gateway that it was last moved from, which may still hold entries from an outage. */
+      formerGatewayId: string | null;
       bleId: string | null;
       driver: string;
       /** JSON `DeviceSettings`, secrets included. */
@@ -114,4 +116,8 @@ export async function createDoorTables(db: AnyDb): Promise<void> {
   await addIndex(db, 'accessEvents', ['communityId', 'staffMaySee', 'at', 'id']);
   await addIndex(db, 'accessEvents', ['doorId', 'at', 'id']);
   await addIndex(db, 'accessEvents', ['userId', 'at', 'id']);
+}
+
+export async function addFormerGateway(db: AnyDb): Promise<void> {
+  await db.schema.alterTable('doors').addColumn('formerGatewayId', 'text').execute();
 }

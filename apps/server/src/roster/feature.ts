@@ -12,7 +12,7 @@ import { flag, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import { newSecret } from '../platform/secrets';
 import type { Feature, Server } from '../platform/server';
-import { pendingRemovals } from './pending';
+import { createErasedRemovals, pendingRemovals, rememberErasedRemovals } from './pending';
 import { keepRostersCurrent } from './sync';
 
 function hearGateways(server: Server): void {
@@ -140,11 +140,12 @@ function addRosterRoutes(server: Server): void {
 }
 
 export const roster: Feature = {
-  migrations: {},
-  tables: {},
+  migrations: { '0181-erased-removals': createErasedRemovals },
+  tables: { erasedRemovals: 'none' },
   register(server) {
     keepRostersCurrent(server);
     hearGateways(server);
+    rememberErasedRemovals(server);
     addRosterRoutes(server);
   },
 };

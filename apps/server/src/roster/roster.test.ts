@@ -1,3 +1,6 @@
+import { profileApi } from '@smart-community/core/accounts/profile';
+import { doorRegistryApi } from '@smart-community/core/doors/registry';
+import { gatewayApi } from '@smart-community/core/gateways/api';
 import { doorApi } from '@smart-community/core/doors/api';
 import { rosterApi } from '@smart-community/core/doors/roster';
 import { inboxApi } from '@smart-community/core/inbox/api';
@@ -134,6 +137,29 @@ test('a removal shows as pending at an offline gateway, and ends keys and passes
     false,
     false,
   ]);
+});
+
+test('a deleted account shows as a pending removal too', async () => {
+  const { admin, residents } = await world.estate();
+  const pending = async () => (await admin.call(rosterApi.status)).items[0].pendingRemovals;
+  await world.faults({ uplinkDown: true });
+  await world.advance(SECOND);
+  await residents[0].call(profileApi.deleteAccount);
+  expect(await pending()).toBe(1);
+  await world.faults();
+  await expect.poll(pending).toBe(0);
+});
+
+test('entries at a door that moved to another gateway during the outage are kept', async () => {
+  const { admin, gateId, residents } = await world.estate();
+  const codeAt = await myCodeOf(residents[0]);
+  await world.faults({ uplinkDown: true });
+  expect(await scan(gateId, codeAt(world.now()))).toBe(true);
+  const { id: gatewayId } = await admin.call(gatewayApi.create, { body: { name: 'New' } });
+  const body = { name: 'Main gate', kind: 'common', driver: 'simulated', gatewayId };
+  await admin.call(doorRegistryApi.update, { params: { id: gateId }, body });
+  await world.faults();
+  expect(await reasons(admin)).toEqual(['opened']);
 });
 
 test('an offline gateway admits people for fourteen days, and then nobody', async () => {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
-import Text from 'react-native-ui-lib/text';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
 import type { Tone, typeSize } from '../constants/theme';
 import { usePalette, useSay, useType, type Wording } from '../hooks/appearance';
 
@@ -17,6 +16,8 @@ interface WordsProps {
 }
 
 const weights = { regular: '400', medium: '600', bold: '700' } as const;
+
+const centered: TextStyle = { textAlign: 'center' };
 
 /** All text in the app: in the person's language, the theme's colours and their text size. */
 export function Words({
@@ -38,9 +39,13 @@ export function Words({
   return (
     <Text
       {...rest}
-      center={center}
       numberOfLines={lines}
-      style={[useType(size), { color, fontWeight: weights[weight], flexShrink: 1 }, style]}
+      style={[
+        useType(size),
+        { color, fontWeight: weights[weight], flexShrink: 1 },
+        center && centered,
+        style,
+      ]}
     >
       {useSay()(children)}
     </Text>

@@ -2,6 +2,7 @@ import { createContext, use, type ReactElement } from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { Row } from '../components/Rows';
 import { useMay } from '../hooks/account';
+import { useDoorsDrawn } from '../stores/start';
 import { useGo, type AppFeature, type Entry, type Filler, type Slots } from './types';
 
 export const FeaturesContext = createContext<AppFeature[]>([]);
@@ -27,11 +28,14 @@ export function Slot<Name extends keyof Slots>({
 }): ReactElement[] {
   const features = use(FeaturesContext);
   const fillers = useOffered(({ slots }) => slots?.[name] as Filler<object> | undefined);
-  return fillers.map(filler => (
-    <CrashGuard key={features.findIndex(({ slots }) => (slots?.[name] as unknown) === filler)} isPart>
-      <filler.Component {...props} />
-    </CrashGuard>
-  ));
+  const areDoorsDrawn = useDoorsDrawn();
+  return fillers
+    .filter(({ order }) => areDoorsDrawn || order === 0)
+    .map(filler => (
+      <CrashGuard key={features.findIndex(({ slots }) => (slots?.[name] as unknown) === filler)} isPart>
+        <filler.Component {...props} />
+      </CrashGuard>
+    ));
 }
 
 export function EntryRow({ screen, label, icon, tone }: Entry): ReactElement {

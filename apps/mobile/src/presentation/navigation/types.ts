@@ -19,7 +19,7 @@ export interface Slots {
 }
 
 export interface Filler<Props> {
-  /** Lower comes first. */
+  /** Lower comes first. At a cold start, all but 0 wait for the doors. */
   order: number;
   access: Access;
   Component: ComponentType<Props>;

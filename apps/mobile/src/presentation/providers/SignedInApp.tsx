@@ -1,4 +1,5 @@
 import { accountApi, type Account } from '@smart-community/core/accounts/api';
+import { doorApi } from '@smart-community/core/doors/api';
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { useEffect, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { liveEvents, stayConnected } from '../../data/live';
@@ -10,10 +11,15 @@ import { ActionButton } from '../components/Buttons';
 import { Page } from '../components/Page';
 import { Loaded } from '../components/States';
 import { AccountContext } from '../hooks/account';
-import { useReply } from '../hooks/replies';
+import { useList, useReply } from '../hooks/replies';
 import { Slot } from '../navigation/registry';
 import { Tabs } from '../navigation/Tabs';
+import { useDoorPreferences } from '../screens/doors/preferences';
 import { showToast } from '../stores/feedback';
+import { useDoorsDrawn } from '../stores/start';
+
+/** The longest that the rest of the app waits for the doors. */
+const DOORS_HEAD_START = 600;
 
 const push = createLocalPush(liveEvents, {
   language: () => useSettings.getState().language,
@@ -46,10 +52,22 @@ function InCommunity({ account }: { account: Account }): ReactElement | null {
   );
 }
 
+/** Reads the doors from storage beside the account, so that Home's first frame has them. */
+function ReadAhead(): null {
+  useList(doorApi.mine, { enabled: useSettings(settings => settings.communityId !== null) });
+  useDoorPreferences();
+  return null;
+}
+
 export function SignedInApp(): ReactElement | null {
   const account = useReply(accountApi.me);
   const serverUrl = useSettings(settings => settings.serverUrl)!;
-  useEffect(() => stayConnected(serverUrl), [serverUrl]);
+  const areDoorsDrawn = useDoorsDrawn();
+  useEffect(() => (areDoorsDrawn ? stayConnected(serverUrl) : undefined), [areDoorsDrawn, serverUrl]);
+  useEffect(() => {
+    const timer = setTimeout(() => useDoorsDrawn.setState(true, true), DOORS_HEAD_START);
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => {
     void push.register();
     return () => void push.unregister();
@@ -58,6 +76,7 @@ export function SignedInApp(): ReactElement | null {
   if (account.data) return <InCommunity account={account.data} />;
   return (
     <Page title={phrase('Smart Community', '智慧社区')}>
+      <ReadAhead />
       <Loaded reply={account}>{() => null}</Loaded>
       {account.error && (
         <ActionButton variant="quiet" label={phrase('Sign out', '退出登录')} onPress={signOut} />

@@ -1,7 +1,7 @@
 import type { Listing } from '@smart-community/core/directory/answering';
 import { categories, categoryNames, type ServicePhone } from '@smart-community/core/directory/entries';
 import { phrase } from '@smart-community/core/phrase';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import {
   arrangeDirectory,
@@ -63,6 +63,16 @@ function SectionRow({ heading, isLast, children }: DirectoryRow & { children: Re
   );
 }
 
+/** Holds the typed text itself, so that a letter shows before the list is drawn again. */
+function Search({ onChange }: { onChange(search: string): void }): ReactElement {
+  const [typed, setTyped] = useState('');
+  function type(text: string): void {
+    setTyped(text);
+    startTransition(() => onChange(text));
+  }
+  return <SearchBox label={searchLabel} value={typed} onChange={type} />;
+}
+
 // Rows hold no state, and keyed by place they are reused, not rebuilt, as a search narrows.
 const placeOf = (_row: DirectoryRow, index: number): string => String(index);
 
@@ -76,8 +86,7 @@ export function DirectoryList({
 }): ReactElement {
   const listings = useListings(reply.data);
   const { favourites, recents, noteCall, toggleFavourite } = useBookmarks();
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
   const [chosen, setFilter] = useState<DirectoryFilter>('all');
   const [openId, setOpenId] = useState<string | null>(null);
 
@@ -113,7 +122,7 @@ export function DirectoryList({
         ListHeaderComponent={
           listings.length > 0 ? (
             <Stack>
-              <SearchBox label={searchLabel} value={typed} onChange={setTyped} />
+              <Search onChange={setSearch} />
               {tiles.length > 0 && <EmergencyTiles listings={tiles} onCall={call} />}
               {filters.length > 2 && search.trim() === '' && (
                 <ScrollView
@@ -134,7 +143,8 @@ export function DirectoryList({
           </Loaded>
         }
         initialNumToRender={12}
-        windowSize={3}
+        // Each keystroke draws every mounted row, so a search keeps few beyond the screen.
+        windowSize={search ? 1.5 : 3}
         refreshControl={usePullToRefresh()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={column}

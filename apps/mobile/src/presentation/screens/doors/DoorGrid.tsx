@@ -1,12 +1,13 @@
 import { doorApi } from '@smart-community/core/doors/api';
 import { phrase } from '@smart-community/core/phrase';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { inChosenOrder } from '../../../domain/door-order';
 import { Grid, Panel, Section } from '../../components/Layout';
 import { Loaded, Message } from '../../components/States';
 import { useMay } from '../../hooks/account';
 import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
+import { noteDoorsDrawn } from '../../stores/start';
 import { SimulatedDoorOffer } from '../door-registry/SimulatedDoorOffer';
 import { DoorTile } from './DoorTile';
 import { FailureSheet } from './FailureSheet';
@@ -29,6 +30,8 @@ function NoDoors(): ReactElement {
 export function DoorGrid(): ReactElement {
   const doors = useList(doorApi.mine, { all: true });
   const [preferences] = useDoorPreferences();
+  const isDrawn = Boolean(preferences && doors.data);
+  useEffect(() => void (isDrawn && noteDoorsDrawn()), [isDrawn]);
   const go = useGo();
   const arrange = { label: phrase('Arrange', '整理'), onPress: () => go.navigate('ArrangeDoors') };
   return (

@@ -13,6 +13,7 @@ import { usePalette } from '../../hooks/appearance';
 import { useList } from '../../hooks/replies';
 import { Slot, useOffered } from '../../navigation/registry';
 import { useGo, type Entry } from '../../navigation/types';
+import { useDoorsDrawn } from '../../stores/start';
 import { ApplicationCard } from './ApplicationCard';
 import { HomeHeader } from './HomeHeader';
 
@@ -38,6 +39,7 @@ export function HomePage(): ReactElement {
   const { memberships, standing } = useAccount();
   const tiles = useOffered(({ homeTiles }) => homeTiles);
   const doors = useList(doorApi.mine, { enabled: standing.status === 'active' });
+  const areDoorsDrawn = useDoorsDrawn();
   if (memberships.length === 0) return <JoinPage />;
   const applications = memberships
     .filter(({ status }) => status !== 'active')
@@ -47,7 +49,7 @@ export function HomePage(): ReactElement {
       {standing.status !== 'active' && applications}
       <Slot name="homeSection" props={{}} />
       {standing.status === 'active' && applications}
-      {tiles.length > 0 && (
+      {areDoorsDrawn && tiles.length > 0 && (
         <Section title={phrase('Services', '服务')}>
           <Grid cellWidth={74}>
             {tiles.map(tile => (

@@ -1,7 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
-import { InvitationCards, InvitationPrompt } from './Invitations';
 
 declare module '../../navigation/types' {
   interface Screens {
@@ -33,7 +32,15 @@ export const households: AppFeature = {
     },
   ],
   slots: {
-    homeSection: { order: 5, access: 'applicant', Component: InvitationCards },
-    background: { order: 50, access: 'signedIn', Component: InvitationPrompt },
+    homeSection: {
+      order: 5,
+      access: 'applicant',
+      Component: lazy(async () => ({ default: (await import('./Invitations')).InvitationCards })),
+    },
+    background: {
+      order: 50,
+      access: 'signedIn',
+      Component: lazy(async () => ({ default: (await import('./Invitations')).InvitationPrompt })),
+    },
   },
 };

@@ -26,6 +26,7 @@ async function tell(server: Server, tx: Tx, alert: AlertRow, recipients: Recipie
   const words = await wordsOf(tx, alert);
   const phones = userIds.map(userId => rooms.user(communityId, userId));
   server.live.emit(tx, phones, 'alert:new', { communityId, id, type, title: words.title });
+  server.live.stale(tx, phones, alertApi.list);
   await notify(server, tx, { ...words, communityId, userIds, topic: 'care', link: { screen: 'CareAlerts' } });
   tx.afterCommit(() => sendDueLetters(server));
 }

@@ -1,3 +1,23 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const environment: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Environment: undefined;
+  }
+}
+
+export const environment: AppFeature = {
+  screens: { Environment: lazy(() => import('./EnvironmentPage')) },
+  homeTiles: [
+    {
+      screen: 'Environment',
+      label: phrase('Environment', '环境监测'),
+      icon: 'eco',
+      tone: 'good',
+      access: 'member',
+      order: 52,
+    },
+  ],
+};

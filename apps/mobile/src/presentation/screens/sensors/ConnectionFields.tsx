@@ -1,0 +1,92 @@
+import { gatewayApi } from '@smart-community/core/gateways/api';
+import type { UnitAddress } from '@smart-community/core/people/units';
+import { phrase } from '@smart-community/core/phrase';
+import type { sensorInput } from '@smart-community/core/sensors/api';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { Panel } from '../../components/Layout';
+import { Callout } from '../../components/Tag';
+import type { Form } from '../../hooks/form';
+import { useList } from '../../hooks/replies';
+import { builtInName } from '../gateways/presence';
+
+/** `unit` is kept beside its id, so that a draft can show which home was picked. */
+export type SensorValues = z.input<typeof sensorInput> & { unit?: UnitAddress | null };
+
+const asTyped = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+interface ConnectionFieldsProps {
+  form: Form<SensorValues>;
+  simulates: boolean;
+  keepsPassword: boolean;
+}
+
+/** Which gateway hears the sensor, and how. */
+export function ConnectionFields({ form, simulates, keepsPassword }: ConnectionFieldsProps): ReactElement {
+  const { control, setValue } = form;
+  const [gatewayId, transport] = useWatch({ control, name: ['gatewayId', 'transport'] });
+  const gateways = useList(gatewayApi.list, { all: true }).data;
+  const options = (gateways ?? [])
+    .filter(({ simulated }) => simulates || !simulated)
+    .map(({ id, name, simulated }) => ({ value: id, label: simulated ? builtInName : name }));
+  const onlyChoice = !gatewayId && options.length === 1 ? options[0]?.value : undefined;
+  useEffect(() => {
+    if (onlyChoice) setValue('gatewayId', onlyChoice);
+  }, [onlyChoice, setValue]);
+
+  return (
+    <Panel>
+      <ChoiceField form={form} name="gatewayId" label={phrase('Gateway', '网关')} options={options} />
+      {gateways && options.length === 0 && (
+        <Callout
+          tone="caution"
+          words={phrase(
+            'A sensor needs a gateway on its network. A manager adds one under Manage → Gateways.',
+            '传感器需要同一网络中的网关，请物业经理在“管理 → 网关”中添加。',
+          )}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="transport"
+        label={phrase('Reports by', '上报方式')}
+        options={[
+          { value: 'http', label: 'HTTP' },
+          { value: 'mqtt', label: 'MQTT' },
+        ]}
+      />
+      {transport === 'mqtt' && (
+        <>
+          <TextField
+            form={form}
+            name="address"
+            label={phrase('Broker address', 'MQTT 服务器地址')}
+            inputMode="url"
+            {...asTyped}
+          />
+          <TextField form={form} name="topic" label={phrase('Topic', '主题')} {...asTyped} />
+          <TextField
+            form={form}
+            name="user"
+            label={phrase('User (optional)', '用户名（选填）')}
+            {...asTyped}
+          />
+          <TextField
+            form={form}
+            name="password"
+            label={phrase('Password', '密码')}
+            hint={
+              keepsPassword
+                ? phrase('Leave blank to keep the saved one.', '留空则沿用已保存的密码。')
+                : undefined
+            }
+            secureTextEntry
+            {...asTyped}
+          />
+        </>
+      )}
+    </Panel>
+  );
+}

@@ -51,7 +51,7 @@ export const ticketDetails = z.object({
   text: text(2000),
   location: orNone(text(80)),
   /** For someone with several homes. */
-  unitId: orNone(id),
+  unitId: id.nullish(),
 });
 
 export const ticketInput = ticketDetails.extend({

@@ -32,7 +32,7 @@ export type Vehicle = z.output<typeof vehicleSchema>;
 
 export const vehicleDetails = z.object({ plate: typedPlate, model: text(40), color: text(20) });
 /** `unitId` is for someone with several homes. */
-export const vehicleInput = vehicleDetails.extend({ requestId, unitId: orNone(id) });
+export const vehicleInput = vehicleDetails.extend({ requestId, unitId: id.nullish() });
 export const vehicleRemoval = z.object({ reason: orNone(text(200)) });
 
 /** What a guard may know of a pass: never its code or PIN. */

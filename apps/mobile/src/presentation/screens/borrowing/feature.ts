@@ -1,3 +1,53 @@
+import type { LendItem } from '@smart-community/core/borrowing/api';
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const borrowing: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Borrowing: undefined;
+    LoanRequest: { item: LendItem };
+    Loans: undefined;
+    LendingDesk: undefined;
+    LendItems: undefined;
+    LendItemEditor: { item?: LendItem };
+  }
+}
+
+export const borrowing: AppFeature = {
+  screens: {
+    Borrowing: lazy(() => import('./BorrowingPage')),
+    LoanRequest: lazy(() => import('./LoanRequestPage')),
+    Loans: lazy(() => import('./LoansPage')),
+    LendingDesk: lazy(() => import('./LendingDeskPage')),
+    LendItems: lazy(() => import('./LendItemsPage')),
+    LendItemEditor: lazy(() => import('./LendItemEditorPage')),
+  },
+  homeTiles: [
+    {
+      screen: 'Borrowing',
+      label: phrase('Borrowing', '便民借用'),
+      icon: 'handyman',
+      access: 'member',
+      order: 42,
+    },
+  ],
+  manageRows: [
+    {
+      screen: 'LendingDesk',
+      label: phrase('Lending desk', '借还登记'),
+      icon: 'swap-horiz',
+      access: 'amenities.serve',
+      order: 22,
+      group: 'life',
+    },
+    {
+      screen: 'LendItems',
+      label: phrase('Items to borrow', '借用物品'),
+      icon: 'handyman',
+      access: 'amenities.manage',
+      order: 23,
+      group: 'life',
+    },
+  ],
+};

@@ -1,3 +1,26 @@
+import type { CommunityEvent } from '@smart-community/core/events/api';
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const events: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Events: undefined;
+    Event: { id: string };
+    EventEditor: { event?: CommunityEvent };
+    EventAttendees: { id: string };
+  }
+}
+
+const entry = { screen: 'Events', label: phrase('Events', '社区活动'), icon: 'celebration' } as const;
+
+export const events: AppFeature = {
+  screens: {
+    Events: lazy(() => import('./EventsPage')),
+    Event: lazy(() => import('./EventPage')),
+    EventEditor: lazy(() => import('./EventEditorPage')),
+    EventAttendees: lazy(() => import('./AttendeesPage')),
+  },
+  homeTiles: [{ ...entry, tone: 'caution', access: 'member', order: 40 }],
+  manageRows: [{ ...entry, access: 'content.manage', order: 20, group: 'life' }],
+};

@@ -1,3 +1,34 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const neighbors: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Neighbors: undefined;
+    NewPost: undefined;
+    Post: { id: string };
+    ReportedPosts: undefined;
+  }
+}
+
+export const neighbors: AppFeature = {
+  screens: {
+    Neighbors: lazy(() => import('./FeedPage')),
+    NewPost: lazy(() => import('./NewPostPage')),
+    Post: lazy(() => import('./PostPage')),
+    ReportedPosts: lazy(() => import('./ReportedPostsPage')),
+  },
+  tabs: [
+    { screen: 'Neighbors', label: phrase('Neighbors', '邻里'), icon: 'forum', access: 'member', order: 10 },
+  ],
+  manageRows: [
+    {
+      screen: 'ReportedPosts',
+      label: phrase('Reported posts', '被举报的动态'),
+      icon: 'flag',
+      access: 'posts.moderate',
+      order: 10,
+      group: 'life',
+    },
+  ],
+};

@@ -1,3 +1,48 @@
+import { phrase } from '@smart-community/core/phrase';
+import type { Venue } from '@smart-community/core/venues/api';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const venues: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Venues: undefined;
+    BookVenue: { venue: Venue };
+    Bookings: undefined;
+    VenueDesk: undefined;
+    VenueDay: { venue: Venue };
+    VenueCheckIn: { venue: Venue };
+    VenueEditor: { venue?: Venue };
+  }
+}
+
+export const venues: AppFeature = {
+  screens: {
+    Venues: lazy(() => import('./VenuesPage')),
+    BookVenue: lazy(() => import('./BookVenuePage')),
+    Bookings: lazy(() => import('./BookingsPage')),
+    VenueDesk: lazy(() => import('./VenueDeskPage')),
+    VenueDay: lazy(() => import('./VenueDayPage')),
+    VenueCheckIn: lazy(() => import('./CheckInPage')),
+    VenueEditor: lazy(() => import('./VenueEditorPage')),
+  },
+  homeTiles: [
+    {
+      screen: 'Venues',
+      label: phrase('Venues', '场地预约'),
+      icon: 'sports-tennis',
+      tone: 'good',
+      access: 'member',
+      order: 41,
+    },
+  ],
+  manageRows: [
+    {
+      screen: 'VenueDesk',
+      label: phrase('Venues and check-in', '场地与签到'),
+      icon: 'sports-tennis',
+      access: 'amenities.serve',
+      order: 21,
+      group: 'life',
+    },
+  ],
+};

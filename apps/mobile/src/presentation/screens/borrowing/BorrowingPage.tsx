@@ -1,0 +1,56 @@
+import { lendItemApi, loanApi, loanProblems } from '@smart-community/core/borrowing/api';
+import { phrase } from '@smart-community/core/phrase';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/Buttons';
+import { Section } from '../../components/Layout';
+import { ListPage } from '../../components/ListPage';
+import { Row, RowGroup } from '../../components/Rows';
+import { Callout } from '../../components/Tag';
+import { useList } from '../../hooks/replies';
+import { useGo } from '../../navigation/types';
+import { LoanRow } from './LoanRow';
+import { stockTag } from './wording';
+
+export default function BorrowingPage(): ReactElement {
+  const go = useGo();
+  const open = useList(loanApi.list, { query: { when: 'open' } }).data ?? [];
+  const isBarred = open.some(({ status }) => status === 'overdue');
+  return (
+    <ListPage
+      title={phrase('Borrowing', '便民借用')}
+      actions={
+        <IconButton
+          icon="history"
+          label={phrase('All my loans', '借用记录')}
+          onPress={() => go.navigate('Loans')}
+        />
+      }
+      list={useList(lendItemApi.list)}
+      renderItem={item => (
+        <Row
+          icon="handyman"
+          title={item.name}
+          detail={item.note}
+          tag={stockTag(item)}
+          onPress={item.available > 0 && !isBarred ? () => go.navigate('LoanRequest', { item }) : undefined}
+        />
+      )}
+      empty={{
+        icon: 'handyman',
+        title: phrase('Nothing to borrow yet', '暂无可借物品'),
+        hint: phrase('Ask the office what it can lend.', '请向物业咨询可借用的物品。'),
+      }}
+    >
+      {open.length > 0 && (
+        <Section title={phrase('My loans', '我的借用')}>
+          <RowGroup>
+            {open.map(loan => (
+              <LoanRow key={loan.id} loan={loan} />
+            ))}
+          </RowGroup>
+          {isBarred && <Callout tone="bad" words={loanProblems.overdue().words} />}
+        </Section>
+      )}
+    </ListPage>
+  );
+}

@@ -1,0 +1,63 @@
+import { lendItemApi, lendItemInput } from '@smart-community/core/borrowing/api';
+import { phrase } from '@smart-community/core/phrase';
+import type { ReactElement } from 'react';
+import { call } from '../../../data/api';
+import { ActionButton } from '../../components/Buttons';
+import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { Panel } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { useAction } from '../../hooks/action';
+import { useApiForm } from '../../hooks/form';
+import { useGo, type Screens } from '../../navigation/types';
+
+export default function LendItemEditorPage({ item }: Screens['LendItemEditor']): ReactElement {
+  const go = useGo();
+  const params = { id: item?.id ?? 'new' };
+  const { name = '', note = '', total = 1 } = item ?? {};
+  const form = useApiForm({
+    schema: lendItemInput,
+    defaults: { name, note, total },
+    draft: `lend-item.${params.id}`,
+    send: (body, requestId) =>
+      item
+        ? call(lendItemApi.update, { params, body })
+        : call(lendItemApi.create, { body: { ...body, requestId } }),
+    success: phrase('Saved', '已保存'),
+    onDone: () => go.goBack(),
+  });
+  const removal = phrase('Remove the item', '删除物品');
+  const remove = useAction(() => call(lendItemApi.remove, { params }), {
+    ask: {
+      title: phrase('Remove this item?', '删除该物品？'),
+      message: phrase('Requests for it are declined.', '该物品的借用申请将被拒绝。'),
+      action: removal,
+      isDestructive: true,
+    },
+    onDone: () => go.goBack(),
+  });
+  return (
+    <Page
+      title={item ? phrase('Edit the item', '编辑物品') : phrase('Add an item', '添加物品')}
+      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+    >
+      <DraftNote form={form} />
+      <Panel>
+        <TextField form={form} name="name" label={phrase('Name', '名称')} />
+        <TextField
+          form={form}
+          name="total"
+          label={phrase('How many in all', '总数')}
+          hint={phrase('Count those on loan too.', '含已借出的数量。')}
+          inputMode="numeric"
+        />
+        <TextField
+          form={form}
+          name="note"
+          label={phrase('Note for residents (optional)', '使用说明（选填）')}
+          multiline
+        />
+      </Panel>
+      {item && <ActionButton variant="danger" label={removal} busy={remove.isBusy} onPress={remove.run} />}
+    </Page>
+  );
+}

@@ -32,6 +32,8 @@ export interface ImportPlan extends Counts {
   stage?(): Promise<void>;
   /** Makes every change, in one write. It is not called for a preview. */
   apply(tx: Tx): Promise<unknown>;
+  /** Runs once that write is on disk, and before the reply. */
+  finish?(): Promise<void>;
   /** Clears what `stage` put aside, however the import ended. */
   discard?(): Promise<void>;
 }
@@ -46,8 +48,8 @@ export interface Importer<Key extends string, Item> extends FileFormat<Key, Item
   /** Compares the file with what is stored. It only reads. */
   plan(db: Db, lines: Line<Item>[], job: ImportJob): Promise<ImportPlan>;
   /**
-   * For files too long for one write, which would hold up unlocks. `plan` then runs before the
-   * write and not inside it, so `apply` must settle races by a unique index.
+   * For files so long that planning inside the write would hold up unlocks. `plan` then runs
+   * before it, so saving must settle races by a unique index. See batches.ts.
    */
   staged?: true;
 }
@@ -110,7 +112,7 @@ async function runImport<Key extends string, Item>(
     return plan;
   }
 
-  async function carryOut(): Promise<Counts> {
+  async function carryOut(): Promise<ImportPlan> {
     if (dryRun || errors.length > 0) return importer.plan(store.read, lines, job);
     if (!importer.staged) {
       return store.write(async tx => {
@@ -128,12 +130,14 @@ async function runImport<Key extends string, Item>(
     }
   }
 
-  const { created, updated, unchanged } = await carryOut();
+  const plan = await carryOut();
   if (errors.length > 0) {
     const moreErrors = errors.length - importLimits.errors;
     const first = errors.sort((a, b) => a.row - b.row).slice(0, importLimits.errors);
     return { created: 0, updated: 0, unchanged: 0, errors: first, ...(moreErrors > 0 && { moreErrors }) };
   }
+  if (!dryRun) await plan.finish?.();
+  const { created, updated, unchanged } = plan;
   const rows = lines.slice(0, PREVIEW_ROWS).map(({ item }) => say(importer.describe(item), language));
   return { created, updated, unchanged, errors, ...(dryRun && { preview: { rows, used, ignored } }) };
 }

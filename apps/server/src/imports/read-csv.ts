@@ -1,6 +1,6 @@
 import { importLimits, importProblems } from '@smart-community/core/imports/api';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Parser } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream/promises';
@@ -66,14 +66,18 @@ export async function readCsv(
     return null;
   }
   try {
-    const parser = parse({
+    const parser: Parser = parse({
       delimiter,
       record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
       ltrim: delimiter !== '\t',
       relax_column_count: true,
       relax_quotes: true,
       max_record_size: MAX_ROW_LENGTH,
-      on_record: keep,
+      on_record: record => {
+        // Past its first record, the parser builds a costly error for each of another width, even if relaxed.
+        Object.assign(parser.info, { records: 0 });
+        return keep(record);
+      },
     });
     await pipeline(slices, iconv.decodeStream(encoding), parser.resume());
   } catch (error) {

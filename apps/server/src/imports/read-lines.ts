@@ -15,6 +15,8 @@ export type Line<Item> = Place & { item: Item };
 
 export interface FileFormat<Key extends string, Item> {
   columns: Columns<Key>;
+  /** True for a row that is left out before its required cells are checked. */
+  skips?(cells: Record<Key, string>): boolean;
   /** Null leaves the row out. */
   readRow(row: SheetRow<Key>): Item | null;
   /** Rows with one key are the same thing. A repeat must say the same, and is then left out. */
@@ -95,7 +97,7 @@ const spills = phrase(
 /** Turns a file into items, and reports every row that cannot be one. */
 export async function readLines<Key extends string, Item>(
   bytes: Buffer,
-  { columns, readRow, keyOf }: FileFormat<Key, Item>,
+  { columns, skips, readRow, keyOf }: FileFormat<Key, Item>,
   maxRows: number,
   { reject, progress }: Listener,
 ): Promise<ReadFile<Item>> {
@@ -127,6 +129,7 @@ export async function readLines<Key extends string, Item>(
     if (fault) reject({ sheet: name, row: header.index + 1 }, fault);
     for (const { row, cells, isTooWide } of fault ? [] : dataRows(columns, sheet, header)) {
       if (++done > maxRows) throw importProblems.tooManyRows(maxRows);
+      if (skips?.(cells)) continue;
       try {
         const reader: SheetRow<Key> = new SheetRow(cells, columns, sheet.mayUseDecimalComma);
         if (isTooWide) reader.refuse(spills);

@@ -59,10 +59,14 @@ export class SheetRow<Key extends string> {
     );
   }
 
+  /** True too for the marks that people put in a cell that does not apply. */
+  isBlank(key: Key): boolean {
+    return /^[-–—/]*$|^(n\/a|无)$/i.test(this.cells[key]);
+  }
+
   private read<Value>(key: Key, reader: (cell: string) => Reading<Value>): Value | null {
-    const cell = this.cells[key];
-    if (/^[-–—/]*$|^(n\/a|无)$/i.test(cell)) return null;
-    const reading = reader(cell.slice(0, QUOTED_LENGTH + 1));
+    if (this.isBlank(key)) return null;
+    const reading = reader(this.cells[key].slice(0, QUOTED_LENGTH + 1));
     if ('value' in reading) return reading.value;
     return this.refuse(joinPhrases([phrase('This ', ''), reading.fault], ''), key);
   }

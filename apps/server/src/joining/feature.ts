@@ -1,3 +1,20 @@
 import type { Feature } from '../platform/server';
+import { addClaimRoutes } from './claims';
+import { addListRoutes, followMembers } from './entries';
+import { addResidentImport } from './import';
+import { addPosterRoutes } from './poster';
+import { createListTable } from './tables';
 
-export const joining: Feature = { migrations: {}, tables: {}, register() {} };
+export const joining: Feature = {
+  migrations: { '0201-listed-residents': createListTable },
+  tables: {
+    listedResidents: { by: 'userId', onDeletion: 'keep', secret: ['phoneKey', 'emailKey', 'listedBy'] },
+  },
+  register(server) {
+    addResidentImport(server);
+    addListRoutes(server);
+    addClaimRoutes(server);
+    addPosterRoutes(server);
+    followMembers(server);
+  },
+};

@@ -1,73 +1,44 @@
 import { signInProblems } from '@smart-community/core/accounts/sign-in';
 import { problems } from '@smart-community/core/api/problem';
-import { membershipApi, membershipProblems } from '@smart-community/core/people/memberships';
-import { phrase } from '@smart-community/core/phrase';
-import { audit } from '../audit/record';
-import { notify, notifyHousehold } from '../inbox/notify';
-import { attachPhotos } from '../photos/attach';
-import type { Caller } from '../platform/caller';
-import type { Tx } from '../platform/database/store';
-import type { Server } from '../platform/server';
-import { activateMembership, announceMembership, insertApplication } from './lifecycle';
 import {
-  describeMember,
-  getMember,
-  placeOf,
-  presentMember,
-  presentMembership,
-  type MemberRow,
-} from './members';
+  membershipApi,
+  membershipProblems,
+  roleName,
+  standingAs,
+} from '@smart-community/core/people/memberships';
+import { phrase } from '@smart-community/core/phrase';
+import { HOUR } from '@smart-community/core/time';
+import { notify } from '../inbox/notify';
+import { attachPhotos } from '../photos/attach';
+import type { Tx } from '../platform/database/store';
+import type { RateLimit } from '../platform/rate-limits';
+import type { Server } from '../platform/server';
+import { announceMembership, insertApplication } from './lifecycle';
+import { getMember, placeOf, presentMembership, type MemberRow } from './members';
 import { getUnit } from './units';
 
 const MAX_WAITING = 20;
+/** Each one writes to a household, so applying and withdrawing must not be a way to pester it. */
+const APPLICATIONS_PER_PERSON: RateLimit = { max: 30, per: HOUR };
 
-async function applicationToDecide(tx: Tx, caller: Caller, id: string): Promise<MemberRow> {
-  const application = await getMember(tx, caller.communityId, id);
-  if (application.userId === caller.userId) throw membershipProblems.ownApplication();
-  return application;
-}
-
-async function approve(server: Server, tx: Tx, caller: Caller, id: string): Promise<void> {
-  const application = await applicationToDecide(tx, caller, id);
-  await activateMembership(server, tx, application);
-  const { communityId, userId, unitId, name } = application;
-  const [who, home] = [describeMember(application), placeOf(application)];
-  await audit(tx, caller, phrase(`Approved ${who.en}`, `通过了 ${who.zh} 的申请`));
+/** The head knows best whether a claim is true, and hears of it before the office decides. */
+async function tellHead(server: Server, tx: Tx, application: MemberRow): Promise<void> {
+  const { communityId, unitId, name } = application;
+  const heads = await tx
+    .selectFrom('memberships')
+    .select('userId')
+    .where(where => where.and({ unitId, status: 'active', isHead: 1 }))
+    .execute();
+  const [home, role] = [placeOf(application), roleName(application)];
   await notify(server, tx, {
     communityId,
-    userIds: [userId],
-    topic: 'membership',
-    title: phrase('You are approved', '申请已通过'),
-    body: phrase(`You can now open the doors of ${home.en}.`, `您现在可以打开 ${home.zh} 的门禁了。`),
-  });
-  await notifyHousehold(server, tx, {
-    communityId,
-    unitId: unitId!,
-    except: userId,
+    userIds: heads.map(({ userId }) => userId),
     topic: 'security',
-    title: phrase('Someone joined your home', '您的房屋有新成员'),
-    body: phrase(`The office approved ${name} for ${home.en}.`, `物业已批准 ${name} 加入 ${home.zh}。`),
-  });
-}
-
-async function reject(server: Server, tx: Tx, caller: Caller, id: string, reason: string): Promise<void> {
-  const application = await applicationToDecide(tx, caller, id);
-  const rejected = await tx
-    .updateTable('memberships')
-    .set({ status: 'rejected', rejectionReason: reason, decidedAt: tx.now })
-    .where('id', '=', id)
-    .where('status', '=', 'pending')
-    .returningAll()
-    .executeTakeFirstOrThrow(membershipProblems.alreadyDecided);
-  await announceMembership(server, tx, rejected);
-  const who = describeMember(application);
-  await audit(tx, caller, phrase(`Rejected ${who.en}`, `驳回了 ${who.zh} 的申请`));
-  await notify(server, tx, {
-    communityId: rejected.communityId,
-    userIds: [rejected.userId],
-    topic: 'membership',
-    title: phrase('Your application was not approved', '申请未通过'),
-    body: phrase(reason, reason),
+    title: phrase('Someone asks to join your home', '有人申请加入您的房屋'),
+    body: phrase(
+      `${name} (${role.en}) applied for ${home.en}. If you do not know them, tell the office.`,
+      `${name}（${role.zh}）申请加入 ${home.zh}。如不认识此人，请联系物业。`,
+    ),
   });
 }
 
@@ -82,6 +53,7 @@ export function addApplicationRoutes(server: Server): void {
       if (memberships.filter(({ status }) => status === 'pending').length >= MAX_WAITING) {
         throw membershipProblems.tooManyApplications();
       }
+      server.limiter.spend(APPLICATIONS_PER_PERSON, userId);
       return store.write(async tx => {
         await getUnit(tx, communityId, unitId);
         await attachPhotos(tx, { userId, communityId }, [proofId], { access: 'people.manage' });
@@ -92,17 +64,17 @@ export function addApplicationRoutes(server: Server): void {
           .set({ status: 'removed', endsAt: tx.now })
           .where(where => where.and({ userId, communityId, status: 'rejected' }))
           .execute();
-        const standing =
-          livesAs === 'family' ? { role: livesAs } : { role: 'resident' as const, tenure: livesAs };
         const application = await insertApplication(tx, {
           communityId,
           userId,
           unitId,
           proofId,
-          ...standing,
+          ...standingAs(livesAs),
         });
         await announceMembership(server, tx, application);
-        return presentMembership(await getMember(tx, communityId, application.id));
+        const member = await getMember(tx, communityId, application.id);
+        await tellHead(server, tx, member);
+        return presentMembership(member);
       });
     },
   );
@@ -121,18 +93,4 @@ export function addApplicationRoutes(server: Server): void {
       return presentMembership(await getMember(tx, withdrawn.communityId, id));
     });
   });
-
-  router.add(membershipApi.approve, ({ caller, params: { id } }) =>
-    store.write(async tx => {
-      await approve(server, tx, caller, id);
-      return presentMember(await getMember(tx, caller.communityId, id));
-    }),
-  );
-
-  router.add(membershipApi.reject, ({ caller, params: { id }, body }) =>
-    store.write(async tx => {
-      await reject(server, tx, caller, id, body.reason);
-      return presentMember(await getMember(tx, caller.communityId, id));
-    }),
-  );
 }

@@ -1,5 +1,7 @@
 import type { Feature } from '../platform/server';
 import { addApplicationRoutes } from './applications';
+import { addApprovalRoutes } from './approvals';
+import { expireProofs } from './proofs';
 import { addRollRoutes } from './roll';
 import { createPeopleTables } from './tables';
 import { watchTerms } from './terms';
@@ -11,7 +13,9 @@ export const people: Feature = {
   register(server) {
     addUnitRoutes(server);
     addApplicationRoutes(server);
+    addApprovalRoutes(server);
     addRollRoutes(server);
+    expireProofs(server);
     watchTerms(server);
   },
 };

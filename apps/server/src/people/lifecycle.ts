@@ -1,4 +1,5 @@
 import { communityApi } from '@smart-community/core/communities/api';
+import { approvalApi } from '@smart-community/core/people/approvals';
 import { householdApi } from '@smart-community/core/people/households';
 import { membershipApi, membershipProblems } from '@smart-community/core/people/memberships';
 import { staffApi } from '@smart-community/core/people/staff';
@@ -37,7 +38,13 @@ declare module '../platform/hooks' {
 export async function announceMembership(server: Server, tx: Tx, membership: MembershipRow): Promise<void> {
   await server.hooks.run('membershipChanged', tx, membership);
   tx.afterCommit(() => server.cluster.publish('rightsChanged', { userId: membership.userId }));
-  const staffViews = [membershipApi.list, membershipApi.get, communityApi.overview, unitApi.list];
+  const staffViews = [
+    approvalApi.queue,
+    membershipApi.list,
+    membershipApi.get,
+    communityApi.overview,
+    unitApi.list,
+  ];
   const ownView = membership.title ? staffApi.list : householdApi.get;
   server.live.stale(tx, rooms.staff(membership.communityId, 'people.manage'), ...staffViews, ownView);
   if (membership.occupancyId) server.live.stale(tx, rooms.household(membership.occupancyId), ownView);
@@ -79,6 +86,19 @@ export function householdOf(db: Db, occupancyId: string): Promise<MembershipRow[
     .selectAll()
     .where(where => where.and({ occupancyId, status: 'active', livesHere: 1 }))
     .orderBy('id')
+    .execute();
+}
+
+/** Closes a person's applications to a home that they are about to enter some other way. */
+export async function settleApplications(
+  tx: Tx,
+  place: Pick<MembershipRow, 'communityId' | 'userId' | 'unitId'>,
+): Promise<void> {
+  await tx
+    .updateTable('memberships')
+    .set({ status: 'removed', decidedAt: tx.now, endsAt: tx.now })
+    .where(where => where.and(place))
+    .where('status', 'in', ['pending', 'rejected'])
     .execute();
 }
 
@@ -140,14 +160,23 @@ export async function alignFamily(
   }
 }
 
+/** A further owner of a home that is let joins its owners, and not the tenants' household. */
 async function joinHousehold(
   tx: Tx,
-  { communityId, livesHere }: MembershipRow,
+  { communityId, livesHere, tenure }: MembershipRow,
   unitId: string,
-): Promise<string> {
+): Promise<Pick<MembershipRow, 'occupancyId' | 'livesHere'>> {
   await takeTurn(tx, 'units', unitId);
-  if (!livesHere) return startOccupancy(tx, { communityId, unitId, endedAt: tx.now });
-  return (await currentOccupancy(tx, unitId)) ?? startOccupancy(tx, { communityId, unitId });
+  const landlord = tx
+    .selectFrom('memberships')
+    .select(['occupancyId', 'livesHere'])
+    .where(where => where.and({ unitId, status: 'active', livesHere: 0 }));
+  const withLandlord = tenure === 'owner' && (await landlord.executeTakeFirst());
+  if (withLandlord) return withLandlord;
+  const occupancyId = livesHere
+    ? ((await currentOccupancy(tx, unitId)) ?? (await startOccupancy(tx, { communityId, unitId })))
+    : await startOccupancy(tx, { communityId, unitId, endedAt: tx.now });
+  return { occupancyId, livesHere };
 }
 
 /** Turns an application into rights. Of two simultaneous decisions, the second is refused. */
@@ -156,13 +185,13 @@ export async function activateMembership(
   tx: Tx,
   application: MembershipRow,
 ): Promise<MembershipRow> {
-  const { id, unitId, role, livesHere } = application;
-  const occupancyId = unitId && (await joinHousehold(tx, application, unitId));
+  const { id, unitId, role } = application;
+  const { occupancyId, livesHere } = unitId ? await joinHousehold(tx, application, unitId) : application;
   const others = occupancyId ? await householdOf(tx, occupancyId) : [];
   const isHead = flag(role === 'resident' && livesHere === 1 && !others.some(other => other.isHead));
   const membership = await tx
     .updateTable('memberships')
-    .set({ occupancyId, isHead, status: 'active', decidedAt: tx.now })
+    .set({ occupancyId, livesHere, isHead, status: 'active', decidedAt: tx.now })
     .where('id', '=', id)
     .where('status', '=', 'pending')
     .returningAll()

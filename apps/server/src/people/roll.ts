@@ -1,8 +1,9 @@
 import { membershipApi } from '@smart-community/core/people/memberships';
-import { anyContains, fetchPage } from '../platform/database/paging';
+import { fetchPage } from '../platform/database/paging';
 import type { Server } from '../platform/server';
 import { getMember, presentMember, selectMembers } from './members';
 import { moveOut } from './move-out';
+import { personOrHomeMatches } from './search';
 
 export function addRollRoutes(server: Server): void {
   const { router, store } = server;
@@ -15,8 +16,7 @@ export function addRollRoutes(server: Server): void {
     if (query.status === 'removed')
       members = members.where(where => where('occupancyId', 'is not', null).or('title', 'is not', null));
     if (query.unitId) members = members.where('unitId', '=', query.unitId);
-    if (query.search)
-      members = members.where(anyContains(['users.name', 'phone', 'email', 'number'], query.search));
+    if (query.search) members = members.where(personOrHomeMatches(caller.communityId, query.search));
     return fetchPage(members, { by: ['memberships.id'], direction: 'asc' }, query, presentMember);
   });
 

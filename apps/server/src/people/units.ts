@@ -13,7 +13,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { z } from 'zod';
 import { audit } from '../audit/record';
-import { anyContains, fetchPage } from '../platform/database/paging';
+import { fetchPage } from '../platform/database/paging';
 import {
   isForeignKeyViolation,
   isUniqueViolation,
@@ -24,6 +24,7 @@ import {
   type Tx,
 } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { addressMatches } from './search';
 
 type UnitRow = Row<'units'> & { occupied: SqlBool };
 type UnitQuery = SelectQueryBuilder<Tables, 'units', UnitRow>;
@@ -58,25 +59,11 @@ export async function createUnit(tx: Tx, communityId: string, details: UnitDetai
   return { ...details, id, communityId, occupied: false };
 }
 
-/** "3-1202", "3栋1202" and "1202" all find building 3's 1202: each word must match a part. */
-function matching(
-  units: UnitQuery,
-  { building, entrance, search = '' }: z.output<typeof unitQuery>,
-): UnitQuery {
-  const words = search
-    .normalize('NFKC')
-    .split(/号楼|单元|building|entrance|[\s栋幢座室/·-]/i)
-    .filter(Boolean);
-  return words.reduce(
-    (narrowed, word, index) =>
-      narrowed.where(
-        anyContains(
-          index === 0 && words.length > 1 ? ['building'] : ['building', 'entrance', 'number'],
-          word,
-        ),
-      ),
-    units.where(where => where.and({ ...(building && { building }), ...(entrance && { entrance }) })),
+function matching(units: UnitQuery, { building, entrance, search }: z.output<typeof unitQuery>): UnitQuery {
+  const within = units.where(where =>
+    where.and({ ...(building && { building }), ...(entrance && { entrance }) }),
   );
+  return search ? within.where(addressMatches(search)) : within;
 }
 
 export function addUnitRoutes({ router, store }: Server): void {

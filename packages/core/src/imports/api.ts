@@ -77,6 +77,7 @@ export function templateRouteOf({ path, access }: ImportRoute): TemplateRoute {
 
 export const importApi = {
   units: importRoute('units', 'units.manage'),
+  residents: importRoute('residents', 'people.manage'),
 };
 
 export const importProblems = {

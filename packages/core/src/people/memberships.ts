@@ -48,6 +48,13 @@ export const livesAsNames = {
   family: phrase('Family', '家属'),
 };
 
+export const livesAsSchema = z.enum([...tenures, 'family']);
+export type LivesAs = z.output<typeof livesAsSchema>;
+
+export function standingAs(livesAs: LivesAs): Pick<Membership, 'role' | 'tenure'> {
+  return livesAs === 'family' ? { role: 'family', tenure: null } : { role: 'resident', tenure: livesAs };
+}
+
 export function roleName({ title, tenure }: Pick<Membership, 'title' | 'tenure'>): Phrase {
   return title ? titleNames[title] : livesAsNames[tenure ?? 'family'];
 }
@@ -57,7 +64,7 @@ export const personName = text(60);
 export const applicationInput = z.object({
   unitId: id,
   name: personName,
-  livesAs: z.enum([...tenures, 'family']),
+  livesAs: livesAsSchema,
   proofId: id,
 });
 

@@ -6,13 +6,15 @@ import {
   type Building,
   type UnitAddress,
 } from '@smart-community/core/people/units';
-import { phrase } from '@smart-community/core/phrase';
+import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
 import { SearchBox } from '../../components/Inputs';
 import { ListPage, noMatches } from '../../components/ListPage';
 import { Row } from '../../components/Rows';
+import { Words } from '../../components/Words';
 import { useList } from '../../hooks/replies';
 import { useSettled } from '../../hooks/timing';
+import { forgetLink, usePosterCommunity } from '../joining/poster-link';
 
 export interface ChosenHome {
   community: Community;
@@ -80,7 +82,9 @@ function BuildingStep({
         />
       )}
       empty={noUnits}
-    />
+    >
+      <Words tone="quiet">{joinPhrases([community.name, community.city])}</Words>
+    </ListPage>
   );
 }
 
@@ -107,13 +111,22 @@ function UnitStep({
   );
 }
 
-/** Community, then building, then unit. */
+/** Community, then building, then unit. A poster's link answers the first. */
 export function HomeChooser({ onChoose }: StepProps<ChosenHome>): ReactElement {
-  const [community, setCommunity] = useState<Community | null>(null);
+  const [chosen, setCommunity] = useState<Community | null>(null);
+  const scanned = usePosterCommunity();
+  const community = chosen ?? scanned;
   const [building, setBuilding] = useState<Building | null>(null);
   if (!community) return <CommunityStep onChoose={setCommunity} />;
-  if (!building)
-    return <BuildingStep community={community} onChoose={setBuilding} onBack={() => setCommunity(null)} />;
+  function chooseAgain(): void {
+    forgetLink();
+    setCommunity(null);
+  }
+  function chooseBuilding(next: Building): void {
+    setCommunity(community!);
+    setBuilding(next);
+  }
+  if (!building) return <BuildingStep community={community} onChoose={chooseBuilding} onBack={chooseAgain} />;
   return (
     <UnitStep
       {...{ community, building }}

@@ -1,22 +1,28 @@
+import { listingApi } from '@smart-community/core/joining/api';
 import { applicationInput, livesAsNames, membershipApi } from '@smart-community/core/people/memberships';
 import { unitLabel } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { call, uploadPhotos } from '../../../data/api';
 import { refreshReplies } from '../../../data/cache';
 import { changeSettings } from '../../../data/settings';
 import { askToNotify } from '../../../infrastructure/notifications';
+import { ActionButton } from '../../components/Buttons';
 import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { PhotosField } from '../../components/forms/PhotosField';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Row, RowGroup } from '../../components/Rows';
+import { Spinner } from '../../components/States';
 import { useAccount } from '../../hooks/account';
 import { useApiForm } from '../../hooks/form';
+import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
+import { ListedHomeCard } from '../joining/ListedHomeCard';
+import { forgetLink } from '../joining/poster-link';
 import { HomeChooser, type ChosenHome } from './HomeChooser';
 
 const schema = applicationInput.pick({ name: true, livesAs: true }).extend({
@@ -46,10 +52,29 @@ export default function JoinPage(): ReactElement {
       void askToNotify();
       await refreshReplies();
       if (go.canGoBack()) go.goBack();
+      forgetLink();
       changeSettings({ communityId });
     },
   });
   const { value: home, onChange: setHome } = useController({ control: form.control, name: 'home' }).field;
+  const listed = useList(listingApi.mine, { stored: false });
+  const [wantsAnother, setWantsAnother] = useState(false);
+  // Someone on an office's list needs no application.
+  if (listed.data?.length && !wantsAnother) {
+    return (
+      <Page title={phrase('Is this your home?', '这是您的房屋吗？')} reply={listed}>
+        {listed.data.map(offer => (
+          <ListedHomeCard key={offer.id} home={offer} onJoined={() => go.canGoBack() && go.goBack()} />
+        ))}
+        <ActionButton
+          variant="quiet"
+          label={phrase('Apply for another home', '申请其他房屋')}
+          onPress={() => setWantsAnother(true)}
+        />
+      </Page>
+    );
+  }
+  if (!home && !listed.data && !listed.error) return <Spinner />;
   if (!home) return <HomeChooser onChoose={setHome} />;
   return (
     <Page
@@ -80,8 +105,8 @@ export default function JoinPage(): ReactElement {
           max={1}
           label={phrase('Proof that you live here', '居住证明')}
           hint={phrase(
-            'A deed, lease or utility bill. Only you and the approving staff can see it.',
-            '房产证、租约或水电账单。仅您和审核人员可见。',
+            'A deed, lease or utility bill. Only you and the approving staff see it, and it is deleted 30 days after the decision.',
+            '房产证、租约或水电账单。仅您和审核人员可见，审核完成 30 天后删除。',
           )}
         />
       </Panel>

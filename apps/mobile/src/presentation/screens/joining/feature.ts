@@ -1,3 +1,48 @@
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const joining: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    ResidentsList: undefined;
+    ImportResidents: undefined;
+    LobbyPoster: undefined;
+  }
+}
+
+const forOffice = { access: 'people.manage', group: 'people' } as const;
+
+export const joining: AppFeature = {
+  screens: {
+    ResidentsList: lazy(() => import('./ResidentsListPage')),
+    ImportResidents: lazy(() => import('./ImportResidentsPage')),
+    LobbyPoster: lazy(() => import('./LobbyPosterPage')),
+  },
+  manageRows: [
+    {
+      ...forOffice,
+      screen: 'ImportResidents',
+      label: phrase('Import residents', '导入住户'),
+      icon: 'group-add',
+      order: 36,
+    },
+    {
+      ...forOffice,
+      screen: 'ResidentsList',
+      label: phrase('Residents list', '住户名单'),
+      icon: 'list-alt',
+      order: 37,
+    },
+    {
+      ...forOffice,
+      screen: 'LobbyPoster',
+      label: phrase('Lobby poster', '大堂海报'),
+      icon: 'qr-code-2',
+      order: 38,
+    },
+  ],
+  slots: {
+    // Below the doors, so that an offer never comes between a member and a door.
+    homeSection: { order: 6, access: 'signedIn', Component: lazy(() => import('./FurtherHomes')) },
+  },
+};

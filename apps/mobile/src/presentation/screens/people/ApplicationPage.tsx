@@ -14,6 +14,7 @@ import { useApiForm } from '../../hooks/form';
 import { useReply } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
 import { MemberFacts } from './MemberRow';
+import { WhoLivesThere } from './WhoLivesThere';
 
 const proofLabel = phrase('Proof photo', '证明照片');
 
@@ -58,6 +59,7 @@ export default function ApplicationPage(params: Screens['Application']): ReactEl
                 <Photo url={member.proofUrl} label={proofLabel} size="full" style={{ aspectRatio: 4 / 3 }} />
               </Section>
             )}
+            {member.unitId && <WhoLivesThere unitId={member.unitId} />}
           </>
         )}
       </Loaded>

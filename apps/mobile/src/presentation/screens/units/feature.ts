@@ -7,6 +7,7 @@ declare module '../../navigation/types' {
   interface Screens {
     Units: undefined;
     UnitEditor: { unit?: Unit };
+    GenerateUnits: undefined;
   }
 }
 
@@ -14,6 +15,7 @@ export const units: AppFeature = {
   screens: {
     Units: lazy(() => import('./UnitsPage')),
     UnitEditor: lazy(() => import('./UnitEditorPage')),
+    GenerateUnits: lazy(() => import('./GenerateUnitsPage')),
   },
   manageRows: [
     {

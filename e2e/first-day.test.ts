@@ -1,13 +1,29 @@
 import { issueSetupLink } from '@smart-community/server/accounts/setup-links';
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { drawPhoto } from '../testing/world';
 import { usePhones } from './use-phones';
 
 const { world, openPhone } = usePhones();
 
-async function join(office, name: string) {
-  const phone = await openPhone({ as: await world.signIn() });
-  await phone.tap('Test Court', 'Building 3', 'Building 3 · 1202');
+async function importFile(office, lines: string[]) {
+  const buffer = Buffer.from(lines.join('\r\n'));
+  await office.pick('Choose a file', { name: 'list.csv', mimeType: 'text/csv', buffer });
+  await office.tap(`Import ${lines.length - 1} rows`);
+  await office.sees('Imported');
+}
+
+async function scanPosterAndSignIn(path: string, to: string) {
+  const phone = await openPhone({ path });
+  await phone.fill({ 'Mobile number or e-mail': to });
+  await phone.tap('Get a code');
+  await phone.page.getByLabel('Six-digit code').waitFor();
+  await phone.fill({ 'Six-digit code': await world.codeSentTo(to) });
+  return phone;
+}
+
+async function applyAndBeApproved(office, phone, number: string, name: string) {
+  await phone.tap('Building 3', `Building 3 · ${number}`);
   await phone.fill({ 'Your name': name });
   await phone.pick('Choose a photo', { name: 'deed.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto() });
   await phone.control('Remove photo 1').waitFor();
@@ -15,12 +31,16 @@ async function join(office, name: string) {
   await phone.sees('Awaiting approval');
   await office.tap('Approvals', name, 'Approve');
   await phone.sees('Practice gate');
-  await office.missing('Proof');
+  await office.sees('Nobody is waiting');
   await office.tap('Back');
-  return phone;
 }
 
-test('the first day: set up, invite a guard, a resident joins and moves out, and the next sees nothing of theirs', async () => {
+async function openGate(phone) {
+  await phone.tap('Practice gate');
+  await phone.sees('Practice gate is open');
+}
+
+test('the first day: set up, import, invite a guard, a listed and an unlisted resident join, one moves out, and the next sees nothing of theirs', async () => {
   const link = await issueSetupLink(world.server.store, world.url);
   const office = await openPhone({ path: link.slice(world.url.length) });
   await office.fill({
@@ -31,10 +51,20 @@ test('the first day: set up, invite a guard, a resident joins and moves out, and
   });
   await office.tap('Create the community', 'Manage', 'Add a simulated door');
   await office.sees('1/1');
-  await office.tap('Units', 'Add a unit');
-  await office.fill({ Building: '3', Number: '1202' });
-  await office.tap('Save');
-  await office.sees('Building 3 · 1202');
+  await office.tap('Import units');
+  await importFile(office, ['楼栋,房号', '3栋,1201', '3栋,1202', '3栋,1203']);
+  await office.tap('Next, import residents');
+  await importFile(office, [
+    '楼栋,房号,姓名,手机号,身份',
+    '3,1202,First Owner,139 0013 9000,业主',
+    '3,1203,Not Yet,139 0013 9001,租户',
+  ]);
+  await office.tap('Next, print the lobby poster');
+  const [download] = await Promise.all([
+    office.page.waitForEvent('download'),
+    office.tap('Get the poster to print'),
+  ]);
+  const [poster] = /\/#join=[\w-]+/.exec(await readFile(await download.path(), 'utf8'));
 
   await office.tap('Back', 'Staff', 'Invite a colleague');
   await office.fill({ Name: 'Zhao', 'Their mobile number or e-mail': 'zhao@example.com' });
@@ -42,19 +72,32 @@ test('the first day: set up, invite a guard, a resident joins and moves out, and
   await office.sees('Guard · zhao@example.com');
   await office.tap('Back');
   const guard = await openPhone({ as: await world.signIn('zhao@example.com') });
-  await guard.tap('Accept', 'Practice gate');
-  await guard.sees('Practice gate is open');
+  await guard.tap('Accept');
+  await openGate(guard);
 
-  const first = await join(office, 'First Owner');
-  await first.tap('Practice gate');
-  await first.sees('Practice gate is open');
+  const listed = await scanPosterAndSignIn(poster, '13900139000');
+  await listed.sees('Building 3 · 1202');
+  await listed.tap('This is my home');
+  await openGate(listed);
+  const unlisted = await scanPosterAndSignIn(poster, 'neighbour@example.com');
+  await applyAndBeApproved(office, unlisted, '1201', 'Unlisted Owner');
+  await openGate(unlisted);
+  await listed.tap('Profile', 'My door history');
+  await listed.sees('Practice gate');
+  await listed.tap('Home');
+
   await office.tap('Members', 'First Owner', 'Move out', 'End access now');
   await office.sees('Every door has confirmed it.');
-  await first.sees('Join your community');
-  await office.tap('Back', 'Back');
+  await listed.sees('Join your community');
+  await office.tap('Back', 'Back', 'Residents list', 'Ended');
+  await office.sees('First Owner');
+  await office.tap('Back');
 
-  const next = await join(office, 'Next Owner');
-  await next.tap('Profile', 'Household');
+  const next = await scanPosterAndSignIn(poster, 'next@example.com');
+  await applyAndBeApproved(office, next, '1202', 'Next Owner');
+  await next.tap('Profile', 'My door history');
+  await next.sees('Nothing yet');
+  await next.tap('Back', 'Household');
   await next.sees('You · Owner');
   expect(await next.text('First Owner').count()).toBe(0);
-}, 180_000);
+}, 300_000);

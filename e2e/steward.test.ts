@@ -38,7 +38,9 @@ test('the office assigns a steward by building and by unit, and the resident see
   await office.fill({ 'Number to show (optional)': '021-55550120' });
   await office.tap('Save');
   await resident.sees('021-5555 0120');
-  await resident.page.evaluate('window.open = link => void (window.dialled = link)');
+  await resident.page.evaluate(
+    `navigation.addEventListener('navigate', event => { event.preventDefault(); window.dialled = event.destination.url; })`,
+  );
   await resident.tap('Call');
   await expect.poll(() => resident.page.evaluate('window.dialled')).toBe('tel:+862155550120');
 

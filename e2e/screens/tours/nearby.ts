@@ -8,7 +8,9 @@ export default (async ({ open, shoot, t }) => {
 
   const manager = await open('manager');
   await manager.tap(t('Manage', '管理'), t('Nearby places', '周边地点'));
+  await manager.sees('Sample Pharmacy');
   await shoot(manager, 'nearby-places');
   await manager.tap('Sample Pharmacy');
+  await manager.sees(t('Latitude', '纬度'));
   await shoot(manager, 'place-editor');
 }) satisfies Tour;

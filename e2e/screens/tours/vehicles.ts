@@ -3,8 +3,10 @@ import type { Tour } from '../tour';
 export default (async ({ open, shoot, t }) => {
   const resident = await open('resident');
   await resident.tap(t('My Vehicles', '我的车辆'));
+  await resident.sees('沪B·01234');
   await shoot(resident, 'vehicles');
   await resident.tap('沪B·01234');
+  await resident.sees(t('Model', '车型'));
   await shoot(resident, 'vehicle-editor');
 
   const manager = await open('manager');

@@ -2,9 +2,9 @@ import { lendItemApi, loanApi, loanProblems } from '@smart-community/core/borrow
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/Buttons';
-import { Section } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
-import { Row, RowGroup } from '../../components/Rows';
+import { Row } from '../../components/Rows';
+import { RowsAbove } from '../../components/RowsAbove';
 import { Callout } from '../../components/Tag';
 import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
@@ -42,14 +42,15 @@ export default function BorrowingPage(): ReactElement {
       }}
     >
       {open.length > 0 && (
-        <Section title={phrase('My loans', '我的借用')}>
-          <RowGroup>
-            {open.map(loan => (
-              <LoanRow key={loan.id} loan={loan} />
-            ))}
-          </RowGroup>
-          {isBarred && <Callout tone="bad" words={loanProblems.overdue().words} />}
-        </Section>
+        <RowsAbove
+          title={phrase('My loans', '我的借用')}
+          listTitle={phrase('Items to borrow', '借用物品')}
+          note={isBarred && <Callout tone="bad" words={loanProblems.overdue().words} />}
+        >
+          {open.map(loan => (
+            <LoanRow key={loan.id} loan={loan} />
+          ))}
+        </RowsAbove>
       )}
     </ListPage>
   );

@@ -3,7 +3,7 @@ import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { ActionButton } from '../../components/Buttons';
-import { Cluster, Panel } from '../../components/Layout';
+import { Cluster, Panel, Stack } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { Pills } from '../../components/Pills';
 import { Words } from '../../components/Words';
@@ -36,12 +36,14 @@ function DeskCard({ loan }: { loan: DeskLoan }): ReactElement {
     success: phrase('The return is recorded', '已登记归还'),
   });
   return (
-    <Panel gap="xs">
-      <Words weight="medium" size="lead">
-        {itemName}
-      </Words>
-      <Words tone="quiet">{who}</Words>
-      <Words tone={status === 'overdue' ? 'bad' : 'quiet'}>{loanDates(loan, useCommunityTime())}</Words>
+    <Panel gap="sm">
+      <Stack gap="xs">
+        <Words weight="medium" size="lead">
+          {itemName}
+        </Words>
+        <Words tone="quiet">{who}</Words>
+        <Words tone={status === 'overdue' ? 'bad' : 'quiet'}>{loanDates(loan, useCommunityTime())}</Words>
+      </Stack>
       {status === 'requested' && (
         <Cluster>
           <ActionButton

@@ -2,9 +2,9 @@ import { phrase } from '@smart-community/core/phrase';
 import { bookingApi, venueApi } from '@smart-community/core/venues/api';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/Buttons';
-import { Section } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
-import { Row, RowGroup } from '../../components/Rows';
+import { Row } from '../../components/Rows';
+import { RowsAbove } from '../../components/RowsAbove';
 import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
 import { BookingRow } from './BookingRow';
@@ -40,13 +40,11 @@ export default function VenuesPage(): ReactElement {
       }}
     >
       {upcoming.length > 0 && (
-        <Section title={phrase('My bookings', '我的预约')}>
-          <RowGroup>
-            {upcoming.map(booking => (
-              <BookingRow key={booking.id} booking={booking} />
-            ))}
-          </RowGroup>
-        </Section>
+        <RowsAbove title={phrase('My bookings', '我的预约')} listTitle={phrase('Choose a venue', '选择场地')}>
+          {upcoming.map(booking => (
+            <BookingRow key={booking.id} booking={booking} />
+          ))}
+        </RowsAbove>
       )}
     </ListPage>
   );

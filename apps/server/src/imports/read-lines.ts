@@ -88,6 +88,8 @@ function* dataRows<Key extends string>(
   }
 }
 
+const FAILED_FORMULA = /^#(N\/A|NAME\?|(DIV\/0|REF|VALUE|NUM|NULL|SPILL|CALC)!)$/;
+const hasFailed = phrase('A formula here has failed. Type the value', '此处的公式出错，请直接填写内容');
 const isRequired = phrase('This is required', '此项必填');
 const spills = phrase(
   'This row has more cells than there are headings. Put quotation marks round any cell that holds the separator',
@@ -134,6 +136,7 @@ export async function readLines<Key extends string, Item>(
         const reader: SheetRow<Key> = new SheetRow(cells, columns, sheet.mayUseDecimalComma);
         if (isTooWide) reader.refuse(spills);
         for (const key of required) if (cells[key] === '') reader.refuse(isRequired, key);
+        for (const key of headings.keys) if (FAILED_FORMULA.test(cells[key])) reader.refuse(hasFailed, key);
         const item = readRow(reader);
         const earlier = item === null ? undefined : lines.get(keyOf(item));
         if (item !== null && !earlier) lines.set(keyOf(item), { sheet: name, row, item });

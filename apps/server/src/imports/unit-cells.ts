@@ -28,9 +28,19 @@ export const unitColumns: Columns<keyof UnitAddress> = {
 };
 
 export function readUnitAddress<Key extends string>(row: SheetRow<Key | keyof UnitAddress>): UnitAddress {
-  // Some programs save building 3 as 3.0.
-  const part = (key: keyof UnitAddress): string =>
-    row.parse(key, unitInput.shape[key], row.cells[key].replace(/^(\d+)\.0+$/, '$1'));
+  function part(key: keyof UnitAddress): string {
+    const cell = row.cells[key];
+    if (/^\d([.,]\d+)?e\+\d+$/i.test(cell))
+      row.refuse(
+        phrase(
+          'The spreadsheet has changed this. Format the column as text',
+          '该内容已被表格改写，请将该列设为文本',
+        ),
+        key,
+      );
+    // Some programs save building 3 as 3.0.
+    return row.parse(key, unitInput.shape[key], cell.replace(/^(\d+)\.0+$/, '$1'));
+  }
   return { building: part('building'), entrance: part('entrance'), number: part('number') };
 }
 

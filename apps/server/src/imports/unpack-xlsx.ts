@@ -1,5 +1,5 @@
 import { importLimits, importProblems } from '@smart-community/core/imports/api';
-import { Unzip, UnzipInflate, Zip, ZipPassThrough } from 'fflate';
+import { Unzip, UnzipInflate } from 'fflate';
 import { pacer } from './pace';
 
 // Deflate swells data about a thousandfold at most, so one slice is never more than 2 MB.
@@ -33,23 +33,4 @@ export async function unpack(bytes: Buffer): Promise<Parts> {
     await pace();
   }
   return parts;
-}
-
-/** Zips the checked parts again, uncompressed, so that the workbook reader sees nothing else. */
-export async function* repack(parts: Parts): AsyncGenerator<Uint8Array> {
-  const ready: Uint8Array[] = [];
-  const zip = new Zip((_error, piece) => ready.push(piece));
-  const pace = pacer();
-  for (const [name, pieces] of parts) {
-    const file = new ZipPassThrough(name);
-    zip.add(file);
-    for (const piece of pieces) {
-      file.push(piece);
-      yield* ready.splice(0);
-      await pace();
-    }
-    file.push(new Uint8Array(), true);
-  }
-  zip.end();
-  yield* ready;
 }

@@ -113,6 +113,8 @@ test('every wrong row is named with its cause, and nothing is written', async ()
     ['5,,201,A,13900139002,,,', /has entrances/],
     ['5,1,999,A,13900139003,,,', /no unit Building 5 · Entrance 1 · 999/],
     [',,,A,13900139004,,,', /Number: This is required/],
+    ['#N/A,1,201,A,13900139013,,,', /Building “#N\/A”: A formula here has failed/],
+    ['5,1,2.01E+02,A,13900139014,,,', /Format the column as text/],
     ['5,1,201,A,,,,', /Give a mobile number or an e-mail/],
     ['5,1,201,A,13900139005/13900139006,,,', /not one mobile number/],
     ['5,1,201,A,,13900139007,,', /not an e-mail/],

@@ -67,7 +67,7 @@ function readAddress(row: SheetRow<Key>, key: 'phone' | 'email'): string | null 
 
 function readRow(row: SheetRow<Key>): ResidentRow {
   const unit = readUnitAddress(row);
-  const name = row.parse('name', personName, row.cells.name.replace(/\s+/g, ' '));
+  const name = row.parse('name', personName, row.cells.name.replace(/[\s\p{Cc}]+/gu, ' '));
   const addresses = [readAddress(row, 'email'), readAddress(row, 'phone')].filter(found => found !== null);
   if (addresses.length === 0) {
     row.refuse(

@@ -1,4 +1,7 @@
+import type { Phone } from '../../phone';
 import type { Tour } from '../tour';
+
+const documentOn = ({ page }: Phone) => page.locator('iframe:visible').contentFrame().locator('main').waitFor();
 
 export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');
@@ -8,8 +11,10 @@ export default (async ({ open, shoot, t }) => {
   await resident.tap(t('Notices', '公告'));
   await shoot(resident, 'notices');
   await resident.tap('Sample: water off on Friday');
+  await documentOn(resident);
   await shoot(resident, 'notice');
   await resident.tap(back, back, t('Conventions', '邻里公约'));
+  await documentOn(resident);
   await shoot(resident, 'conventions');
   await resident.tap(t('All versions', '全部版本'));
   await shoot(resident, 'convention-versions');
@@ -23,6 +28,7 @@ export default (async ({ open, shoot, t }) => {
   );
   await shoot(manager, 'notice-editor');
   await manager.tap(t('Preview', '预览'));
+  await documentOn(manager);
   await shoot(manager, 'notice-preview');
   await manager.tap(
     back,

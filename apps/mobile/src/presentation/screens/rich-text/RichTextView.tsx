@@ -13,7 +13,7 @@ function styleSheet(
   return `
 html { color-scheme: ${isDark ? 'dark' : 'light'}; background: ${card}; -webkit-text-size-adjust: 100% }
 body { max-width: ${COLUMN_WIDTH - 2 * space.md}px; margin: auto; padding: ${space.md}px ${space.md}px ${space.xl}px;
-  color: ${text}; font: ${fontSize}px/1.55 system-ui, sans-serif; overflow-wrap: break-word }
+  color: ${text}; font: ${fontSize}px/1.55 -apple-system, "Segoe UI", Roboto, sans-serif; overflow-wrap: break-word }
 header { padding-bottom: 12px; border-bottom: 1px solid ${line} }
 header h1 { margin: 0 0 4px; font-size: 1.35em }
 header p { margin: 0; font-size: .8em; color: ${quiet} }

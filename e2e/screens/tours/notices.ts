@@ -1,7 +1,8 @@
 import type { Phone } from '../../phone';
 import type { Tour } from '../tour';
 
-const documentOn = ({ page }: Phone) => page.locator('iframe:visible').contentFrame().locator('main').waitFor();
+const documentOn = ({ page }: Phone) =>
+  page.locator('iframe:visible').contentFrame().locator('main').waitFor();
 
 export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');

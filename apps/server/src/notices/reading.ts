@@ -32,7 +32,8 @@ const noticesBefore = prepared((db, { communityId, userId, beforeAt, beforeId, l
     .where(sql<SqlBool>`("createdAt", id) < (${beforeAt}, ${beforeId})`)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(sql<number>`${limit}`),
+    // One more tells whether a page follows. Added here, since SQLite plans a bare `limit ?` afresh on every call.
+    .limit(sql<number>`${limit} + 1`),
 );
 
 export async function getNotice(db: Db, caller: Caller, id: string): Promise<Notice> {
@@ -69,7 +70,7 @@ export function addReadingRoutes({ router, store, live }: Server): void {
       userId,
       beforeAt: typeof at === 'number' ? at : 0,
       beforeId: String(id),
-      limit: limit + 1,
+      limit,
     });
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     return {

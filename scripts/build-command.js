@@ -1,4 +1,4 @@
-// Bundles the command, the server and the gateway into dist/. Native modules stay outside.
+// Bundles the command, the server, its own pages and the gateway into dist/. Native modules stay outside.
 import { build } from 'esbuild';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
@@ -22,5 +22,16 @@ await build({
   banner: {
     js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
   },
+  logLevel: 'warning',
+});
+
+// The stream and door-station pages, which run in phones' web views and on old tablets.
+await build({
+  entryPoints: ['ts', 'css', 'html'].map(ending => `apps/server/pages/*.${ending}`),
+  outdir: 'dist/pages',
+  bundle: true,
+  minify: true,
+  target: ['chrome103', 'safari15'],
+  loader: { '.html': 'copy' },
   logLevel: 'warning',
 });

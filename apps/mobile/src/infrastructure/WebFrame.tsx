@@ -7,7 +7,8 @@ import type { WebFrameProps } from '../domain/web-frame';
 export function WebFrame({ source, title, onMessage, onFailure }: WebFrameProps): ReactElement {
   const home = 'uri' in source ? source.uri : 'about:blank';
   function mayLoad({ url }: { url: string }): boolean {
-    if (url === home) return true;
+    // A web view may name the page with or without its fragment.
+    if (url.split('#')[0] === home.split('#')[0]) return true;
     // Nothing is lost if the phone has no app for the link.
     if (/^(https?|tel|mailto):/.test(url)) Linking.openURL(url).catch(() => {});
     return false;

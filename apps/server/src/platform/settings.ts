@@ -8,6 +8,11 @@ const secureUrl = z
     'must be https://, unless it is on this machine',
   );
 
+// Cameras' passwords go there, and it pulls their video from a loopback port.
+const localUrl = z
+  .url({ protocol: /^http$/, abort: true })
+  .refine(url => isLoopback(new URL(url).hostname), 'must be on this machine');
+
 const environment = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -31,10 +36,28 @@ const environment = z
     MAIL_FROM: z.string().optional(),
     SMS_WEBHOOK_URL: secureUrl.optional(),
     SMS_WEBHOOK_TOKEN: z.string().optional(),
+    MEDIAMTX_API_URL: localUrl.optional(),
+    MEDIAMTX_WEBRTC_URL: localUrl.optional(),
+    WEBRTC_HOST: z.union([z.hostname(), z.ipv6()], 'must be a host name or IP address').optional(),
+    WEBRTC_PORT: z.coerce.number().int().min(1).max(65535).optional(),
+    ICE_SERVERS: z
+      .string()
+      .transform(list => list.split(',').map(entry => entry.trim()))
+      .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^\s/@]+$/, 'must list stun: or turn: addresses')))
+      .optional(),
+    TURN_SECRET: z.string().optional(),
     METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, 'TLS_CERT and TLS_KEY must be set together')
+  .refine(
+    ({ MEDIAMTX_API_URL, MEDIAMTX_WEBRTC_URL }) => !MEDIAMTX_API_URL === !MEDIAMTX_WEBRTC_URL,
+    'MEDIAMTX_API_URL and MEDIAMTX_WEBRTC_URL must be set together',
+  )
+  .refine(
+    ({ ICE_SERVERS, TURN_SECRET }) => TURN_SECRET || !ICE_SERVERS?.some(url => url.startsWith('turn')),
+    'A turn: address in ICE_SERVERS needs TURN_SECRET',
+  )
   .refine(
     ({ HOST, TLS_CERT, TRUSTED_PROXY }) => isLoopback(HOST) || TLS_CERT || TRUSTED_PROXY,
     'HOST is not loopback, and tokens open doors: set TLS_CERT and TLS_KEY, or name the HTTPS reverse proxy in TRUSTED_PROXY',

@@ -1,3 +1,41 @@
+import type { CameraSetup } from '@smart-community/core/cameras/api';
+import { phrase } from '@smart-community/core/phrase';
+import { lazy } from 'react';
 import type { AppFeature } from '../../navigation/types';
 
-export const cameras: AppFeature = {};
+declare module '../../navigation/types' {
+  interface Screens {
+    Surveillance: undefined;
+    Camera: { id: string; name: string; simulated: boolean };
+    CameraRegistry: undefined;
+    CameraEditor: { camera?: CameraSetup };
+  }
+}
+
+export const cameras: AppFeature = {
+  screens: {
+    Surveillance: lazy(() => import('./SurveillancePage')),
+    Camera: lazy(() => import('./CameraPage')),
+    CameraRegistry: lazy(() => import('./CameraRegistryPage')),
+    CameraEditor: lazy(() => import('./CameraEditorPage')),
+  },
+  homeTiles: [
+    {
+      screen: 'Surveillance',
+      label: phrase('Surveillance', '视频监控'),
+      icon: 'videocam',
+      access: 'member',
+      order: 23,
+    },
+  ],
+  manageRows: [
+    {
+      screen: 'CameraRegistry',
+      label: phrase('Cameras', '摄像头'),
+      icon: 'videocam',
+      access: 'cameras.manage',
+      order: 20,
+      group: 'devices',
+    },
+  ],
+};

@@ -3,10 +3,13 @@ import { findBrowser } from '../scripts/browser.js';
 
 export const webRoot = new URL('../dist/web', import.meta.url).pathname;
 
+/** A moving picture and a tone in place of a camera and microphone. A page still needs leave to use them. */
+const FAKE_CAMERA = ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'];
+
 export function launchBrowser() {
   return chromium.launch({
     executablePath: findBrowser(),
-    args: ['--disable-background-networking', '--disable-quic'],
+    args: ['--disable-background-networking', '--disable-quic', ...FAKE_CAMERA],
   });
 }
 
@@ -135,6 +138,11 @@ export class Phone {
       route.request().resourceType() === 'fetch' ? route.abort() : route.fallback(),
     );
     await this.page.routeWebSocket(/socket\.io/, socket => socket.close());
+  }
+
+  async allowCamera() {
+    await this.page.context().grantPermissions(['camera', 'microphone']);
+    return this;
   }
 
   close() {

@@ -4,6 +4,7 @@ export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');
   const resident = await open('resident');
   await resident.tap(t('Events', '社区活动'));
+  await resident.sees('Sample swap fair');
   await shoot(resident, 'events');
   await resident.tap('Sample swap fair');
   await shoot(resident, 'event');
@@ -24,6 +25,7 @@ export default (async ({ open, shoot, t }) => {
 
   const manager = await open('manager');
   await manager.tap(t('Manage', '管理'), t('Reported posts', '被举报的动态'));
+  await manager.sees('Sample advert');
   await shoot(manager, 'reported-posts');
   await manager.tap(back, t('Events', '社区活动'), 'Sample swap fair', t('Edit the event', '编辑活动'));
   await shoot(manager, 'event-editor');

@@ -2,11 +2,10 @@ import { lendItemApi, lendItemInput } from '@smart-community/core/borrowing/api'
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -23,16 +22,6 @@ export default function LendItemEditorPage({ item }: Screens['LendItemEditor']):
         ? call(lendItemApi.update, { params, body })
         : call(lendItemApi.create, { body: { ...body, requestId } }),
     success: phrase('Saved', '已保存'),
-    onDone: () => go.goBack(),
-  });
-  const removal = phrase('Remove the item', '删除物品');
-  const remove = useAction(() => call(lendItemApi.remove, { params }), {
-    ask: {
-      title: phrase('Remove this item?', '删除该物品？'),
-      message: phrase('Requests for it are declined.', '该物品的借用申请将被拒绝。'),
-      action: removal,
-      isDestructive: true,
-    },
     onDone: () => go.goBack(),
   });
   return (
@@ -57,7 +46,15 @@ export default function LendItemEditorPage({ item }: Screens['LendItemEditor']):
           multiline
         />
       </Panel>
-      {item && <ActionButton variant="danger" label={removal} busy={remove.isBusy} onPress={remove.run} />}
+      {item && (
+        <AskFirstButton
+          label={phrase('Remove the item', '删除物品')}
+          question={phrase('Remove this item?', '删除该物品？')}
+          consequence={phrase('Requests for it are declined.', '该物品的借用申请将被拒绝。')}
+          act={() => call(lendItemApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
+      )}
     </Page>
   );
 }

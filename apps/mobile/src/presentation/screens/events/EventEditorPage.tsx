@@ -5,13 +5,12 @@ import { addDays, instantAt, localTime, minutesOf, toIso } from '@smart-communit
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { CalendarField } from '../../components/forms/CalendarField';
 import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { Grid, Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { useCommunityTime } from '../../hooks/account';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -48,19 +47,6 @@ export default function EventEditorPage({ event }: Screens['EventEditor']): Reac
     success: phrase('Saved', '已保存'),
     onDone: () => go.goBack(),
   });
-  const deletion = phrase('Delete the event', '删除活动');
-  const remove = useAction(() => call(eventApi.remove, { params }), {
-    ask: {
-      title: phrase('Delete this event?', '删除该活动？'),
-      message: phrase(
-        'If it is still to come, those who signed up are told.',
-        '若活动尚未开始，将通知已报名的人。',
-      ),
-      action: deletion,
-      isDestructive: true,
-    },
-    onDone: () => go.pop(2),
-  });
   return (
     <Page
       title={event ? phrase('Edit the event', '编辑活动') : phrase('Add an event', '发布活动')}
@@ -87,7 +73,18 @@ export default function EventEditorPage({ event }: Screens['EventEditor']): Reac
           multiline
         />
       </Panel>
-      {event && <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />}
+      {event && (
+        <AskFirstButton
+          label={phrase('Delete the event', '删除活动')}
+          question={phrase('Delete this event?', '删除该活动？')}
+          consequence={phrase(
+            'If it is still to come, those who signed up are told.',
+            '若活动尚未开始，将通知已报名的人。',
+          )}
+          act={() => call(eventApi.remove, { params })}
+          onDone={() => go.pop(2)}
+        />
+      )}
     </Page>
   );
 }

@@ -2,13 +2,12 @@ import { phrase } from '@smart-community/core/phrase';
 import { venueApi, venueInput } from '@smart-community/core/venues/api';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { CalendarField } from '../../components/forms/CalendarField';
 import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { Grid, Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -25,19 +24,6 @@ export default function VenueEditorPage({ venue }: Screens['VenueEditor']): Reac
         ? call(venueApi.update, { params, body })
         : call(venueApi.create, { body: { ...body, requestId } }),
     success: phrase('Saved', '已保存'),
-    onDone: () => go.goBack(),
-  });
-  const removal = phrase('Remove the venue', '删除场地');
-  const remove = useAction(() => call(venueApi.remove, { params }), {
-    ask: {
-      title: phrase('Remove this venue?', '删除该场地？'),
-      message: phrase(
-        'Its future bookings are cancelled, and their holders are told.',
-        '未开始的预约将被取消，并通知预约人。',
-      ),
-      action: removal,
-      isDestructive: true,
-    },
     onDone: () => go.goBack(),
   });
   return (
@@ -73,7 +59,16 @@ export default function VenueEditorPage({ venue }: Screens['VenueEditor']): Reac
               '修改开放时间不影响已有的预约。',
             )}
           />
-          <ActionButton variant="danger" label={removal} busy={remove.isBusy} onPress={remove.run} />
+          <AskFirstButton
+            label={phrase('Remove the venue', '删除场地')}
+            question={phrase('Remove this venue?', '删除该场地？')}
+            consequence={phrase(
+              'Its future bookings are cancelled, and their holders are told.',
+              '未开始的预约将被取消，并通知预约人。',
+            )}
+            act={() => call(venueApi.remove, { params })}
+            onDone={() => go.goBack()}
+          />
         </>
       )}
     </Page>

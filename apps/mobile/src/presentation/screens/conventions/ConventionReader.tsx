@@ -2,8 +2,8 @@ import { conventionApi, type Convention } from '@smart-community/core/convention
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import type { ReactElement, ReactNode } from 'react';
 import { call } from '../../../data/api';
-import { useConnection } from '../../../data/connection';
 import { ActionButton } from '../../components/Buttons';
+import { OnlineOnly } from '../../components/OnlineOnly';
 import { Frame } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Callout } from '../../components/Tag';
@@ -15,7 +15,6 @@ import { ACKNOWLEDGED, CONVENTIONS, versionName } from './wording';
 
 function Acknowledgement({ id, isCurrent, acknowledgedAt }: Convention): ReactElement {
   const { moment } = useCommunityTime();
-  const isOnline = useConnection(connection => connection.isOnline);
   const { run, isBusy } = useAction(() => call(conventionApi.acknowledge, { params: { id } }));
   if (!isCurrent)
     return <Callout tone="caution" words={phrase('A newer version is in force.', '此版本已被新版取代。')} />;
@@ -24,12 +23,16 @@ function Acknowledgement({ id, isCurrent, acknowledgedAt }: Convention): ReactEl
       <Callout tone="good" icon="check-circle" words={joinPhrases([ACKNOWLEDGED, moment(acknowledgedAt)])} />
     );
   return (
-    <ActionButton
-      label={phrase('I have read and agree', '我已阅读并同意')}
-      disabled={!isOnline}
-      busy={isBusy}
-      onPress={run}
-    />
+    <OnlineOnly>
+      {disabled => (
+        <ActionButton
+          label={phrase('I have read and agree', '我已阅读并同意')}
+          disabled={disabled}
+          busy={isBusy}
+          onPress={run}
+        />
+      )}
+    </OnlineOnly>
   );
 }
 

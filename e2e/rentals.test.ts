@@ -35,7 +35,7 @@ test('an owner lists a home, answers a neighbor with no number shown, and closes
 
   await neighbor.sees('2 rooms · 89.5 m²');
   await expect.poll(() => photoRequests).toEqual([expect.stringContaining('size=thumbnail')]);
-  await neighbor.tap('¥6,500.00 a month', 'Photo 2', 'Ask the owner');
+  await neighbor.tap('¥6,500.00 a month', 'Photo 2 of 2', 'Close', 'Ask the owner');
   await neighbor.fill({ Message: 'Still free?' });
   await neighbor.tap('Send');
   await owner.tap('Back', 'Enquiries', /^Zhao, Still free\?/);

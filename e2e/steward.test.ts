@@ -138,7 +138,7 @@ test('a resident cancels an order, and cannot place one offline', async () => {
   await phone.loseSignal();
   await phone.page.reload();
   await phone.tap('Steward Services', 'Delivery, Free', '11:00');
-  await phone.sees('Ordering needs a connection');
+  await phone.sees('This needs a connection');
   expect(await phone.control('Place the order').isDisabled()).toBe(true);
   expect((await resident.call(serviceOrderApi.mine)).items).toMatchObject([{ status: 'cancelled' }]);
 });

@@ -4,6 +4,7 @@ export default (async ({ open, shoot, t }) => {
   const [back, rentals] = [t('Back', '返回'), t('Rentals', '房屋租赁')];
   const resident = await open('resident');
   await resident.tap(rentals);
+  await resident.sees('¥8,500');
   await shoot(resident, 'rentals');
   await resident.tap(t('Enquiries', '咨询消息'));
   await shoot(resident, 'rental-enquiries');

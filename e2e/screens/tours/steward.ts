@@ -4,6 +4,7 @@ export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');
   const resident = await open('resident');
   await resident.tap(t('Steward', '管家'));
+  await resident.sees('021-5555 0120');
   await shoot(resident, 'steward');
   await resident.tap(t('Chat', '聊天'));
   await resident.sees('Sample reply');

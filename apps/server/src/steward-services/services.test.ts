@@ -1,5 +1,6 @@
 import { profileApi } from '@smart-community/core/accounts/profile';
 import { inboxApi } from '@smart-community/core/inbox/api';
+import { householdApi } from '@smart-community/core/people/households';
 import { membershipApi } from '@smart-community/core/people/memberships';
 import { serviceItemApi, serviceOrderApi } from '@smart-community/core/steward-services/api';
 import { MAX_OPEN_ORDERS, MAX_SERVICE_ITEMS } from '@smart-community/core/steward-services/rules';
@@ -137,4 +138,16 @@ test('a move-out cancels open orders and hides them from the next household, and
   expect(await board(admin, 'cancelled')).toHaveLength(1);
   await resident.call(profileApi.deleteAccount);
   expect(await board(admin, 'cancelled')).toEqual([]);
+});
+
+test('an owner who lets the home loses its open orders, and cannot order for it', async () => {
+  const { estate, order, resident } = await withCleaning();
+  await order();
+  const tenant = await world.member(estate, { role: 'resident', tenure: 'tenant', unitId: resident.unitId });
+  await resident.call(householdApi.letHome, {
+    params: { id: resident.unitId },
+    body: { headId: tenant.membershipId, stayingIds: [], leavingIds: [] },
+  });
+  expect((await resident.call(serviceOrderApi.mine)).items).toMatchObject([{ status: 'cancelled' }]);
+  await expect(order()).rejects.toEqual(refusal('not_living_here'));
 });

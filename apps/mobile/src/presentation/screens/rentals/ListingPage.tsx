@@ -1,73 +1,22 @@
 import { unitLabel } from '@smart-community/core/people/units';
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
-import { rentalApi, type Listing } from '@smart-community/core/rentals/api';
-import { useState, type ReactElement } from 'react';
+import { rentalApi } from '@smart-community/core/rentals/api';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { call } from '../../../data/api';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton } from '../../components/Buttons';
-import { Cluster, Panel, Stack } from '../../components/Layout';
+import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
-import { Photo } from '../../components/Photo';
+import { PhotoWall } from '../../components/PhotoWall';
 import { Loaded } from '../../components/States';
 import { Callout, Tag } from '../../components/Tag';
-import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { useAccount, useCommunityTime, useMay } from '../../hooks/account';
 import { useAction } from '../../hooks/action';
 import { useReply } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
 import { closedTag, rentLabel, sizeLabel } from './wording';
-
-const photoLabel = (index: number): ReturnType<typeof phrase> =>
-  phrase(`Photo ${index + 1}`, `照片 ${index + 1}`);
-
-function Gallery({ photos }: Pick<Listing, 'photos'>): ReactElement | null {
-  const [shown, show] = useState(0);
-  if (!photos[shown]) return null;
-  return (
-    <Stack>
-      <Photo url={photos[shown]} label={photoLabel(shown)} size="full" style={styles.large} />
-      {photos.length > 1 && (
-        <Cluster>
-          {photos.map((url, index) => (
-            <Tappable
-              key={url}
-              role="radio"
-              checked={index === shown}
-              label={photoLabel(index)}
-              onPress={() => show(index)}
-            >
-              <Photo
-                url={url}
-                label={photoLabel(index)}
-                style={[styles.small, index !== shown && styles.dimmed]}
-              />
-            </Tappable>
-          ))}
-        </Cluster>
-      )}
-    </Stack>
-  );
-}
-
-function CloseButton({ id, isOwn }: { id: string; isOwn: boolean }): ReactElement {
-  const go = useGo();
-  const label = isOwn ? phrase('Close the listing', '下架房源') : phrase('Take it down', '强制下架');
-  const { run, isBusy } = useAction(
-    () => call(isOwn ? rentalApi.close : rentalApi.takeDown, { params: { id } }),
-    {
-      ask: {
-        title: phrase('Close this listing?', '下架该房源？'),
-        message: phrase('Its photos are deleted and its enquiries end.', '照片将被删除，相关咨询将结束。'),
-        action: label,
-        isDestructive: true,
-      },
-      success: phrase('Listing closed', '房源已下架'),
-      onDone: () => go.goBack(),
-    },
-  );
-  return <ActionButton variant="danger" label={label} busy={isBusy} onPress={run} />;
-}
 
 export default function ListingPage({ id }: Screens['Listing']): ReactElement {
   const go = useGo();
@@ -98,7 +47,7 @@ export default function ListingPage({ id }: Screens['Listing']): ReactElement {
       <Loaded reply={reply}>
         {listing => (
           <>
-            <Gallery photos={listing.photos} />
+            <PhotoWall urls={listing.photos} />
             <Panel gap="xs" style={styles.facts}>
               {!isOpen && <Tag {...closedTag} />}
               <Words size="headline" weight="bold" tone="brand">
@@ -119,7 +68,18 @@ export default function ListingPage({ id }: Screens['Listing']): ReactElement {
                 )}
               />
             )}
-            {isOpen && mayClose && <CloseButton id={id} isOwn={isOwn} />}
+            {isOpen && mayClose && (
+              <AskFirstButton
+                label={isOwn ? phrase('Close the listing', '下架房源') : phrase('Take it down', '强制下架')}
+                question={phrase('Close this listing?', '下架该房源？')}
+                consequence={phrase(
+                  'Its photos are deleted and its enquiries end.',
+                  '照片将被删除，相关咨询将结束。',
+                )}
+                act={() => call(isOwn ? rentalApi.close : rentalApi.takeDown, { params: { id } })}
+                onDone={() => go.goBack()}
+              />
+            )}
           </>
         )}
       </Loaded>
@@ -128,8 +88,5 @@ export default function ListingPage({ id }: Screens['Listing']): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  large: { width: '100%', aspectRatio: 4 / 3, maxHeight: 400 },
-  small: { width: 56, height: 56 },
-  dimmed: { opacity: 0.55 },
   facts: { alignItems: 'flex-start' },
 });

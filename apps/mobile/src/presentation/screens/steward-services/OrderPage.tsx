@@ -13,10 +13,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { call } from '../../../data/api';
-import { useConnection } from '../../../data/connection';
 import { CalendarField } from '../../components/forms/CalendarField';
 import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { Panel } from '../../components/Layout';
+import { OnlineOnly } from '../../components/OnlineOnly';
 import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 import { Words } from '../../components/Words';
@@ -30,16 +30,11 @@ import { priceLabel } from './parts';
 const fields = serviceOrderInput
   .pick({ note: true, unitId: true })
   .extend({ date: z.string(), slot: z.string() });
-const offline = phrase(
-  'Ordering needs a connection. Your choices are kept.',
-  '预约需要联网，已填写的内容会保留。',
-);
 
 export default function OrderPage({ item: opened }: Screens['OrderService']): ReactElement {
   const go = useGo();
   const now = useNow(MINUTE);
   const { timeZone, today } = useCommunityTime();
-  const isOnline = useConnection(connection => connection.isOnline);
   const item = useList(serviceItemApi.list).data?.find(({ id }) => id === opened.id) ?? opened;
   const homes = useAccount()
     .homes.filter(({ livesHere }) => livesHere)
@@ -63,20 +58,20 @@ export default function OrderPage({ item: opened }: Screens['OrderService']): Re
     onDone: () => go.replace('MyServiceOrders'),
   });
   const slots = choicesOn(useWatch({ control: form.control, name: 'date' }));
-  const obstacle = homes.length === 0 ? serviceProblems.notLivingHere().words : isOnline ? null : offline;
 
   return (
     <Page
       title={item.name}
       footer={
-        <>
-          {obstacle && <Callout tone="caution" words={obstacle} />}
-          <SubmitButton
-            form={form}
-            label={phrase('Place the order', '提交订单')}
-            disabled={obstacle !== null}
-          />
-        </>
+        homes.length === 0 ? (
+          <Callout tone="caution" words={serviceProblems.notLivingHere().words} />
+        ) : (
+          <OnlineOnly>
+            {disabled => (
+              <SubmitButton form={form} label={phrase('Place the order', '提交订单')} disabled={disabled} />
+            )}
+          </OnlineOnly>
+        )
       }
     >
       <DraftNote form={form} />

@@ -3,11 +3,10 @@ import { phrase } from '@smart-community/core/phrase';
 import { serviceItemApi, serviceItemInput } from '@smart-community/core/steward-services/api';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -27,16 +26,6 @@ export default function ServiceEditorPage({ item }: Screens['ServiceEditor']): R
     success: phrase('Saved', '已保存'),
     onDone: () => go.goBack(),
   });
-  const removal = phrase('Remove the service', '下架服务');
-  const remove = useAction(() => call(serviceItemApi.remove, { params }), {
-    ask: {
-      title: phrase('Remove this service?', '下架该服务？'),
-      message: phrase('Orders already made still stand.', '已有订单不受影响。'),
-      action: removal,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   return (
     <Page
       title={item ? phrase('Edit the service', '编辑服务') : phrase('Add a service', '添加服务')}
@@ -53,7 +42,15 @@ export default function ServiceEditorPage({ item }: Screens['ServiceEditor']): R
           inputMode="decimal"
         />
       </Panel>
-      {item && <ActionButton variant="danger" label={removal} busy={remove.isBusy} onPress={remove.run} />}
+      {item && (
+        <AskFirstButton
+          label={phrase('Remove the service', '下架服务')}
+          question={phrase('Remove this service?', '下架该服务？')}
+          consequence={phrase('Orders already made still stand.', '已有订单不受影响。')}
+          act={() => call(serviceItemApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
+      )}
     </Page>
   );
 }

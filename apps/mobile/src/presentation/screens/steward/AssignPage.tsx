@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
 import { UnitPicker, type PickedUnit } from '../../components/forms/UnitPicker';
 import { Panel } from '../../components/Layout';
@@ -20,7 +20,6 @@ import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Loaded } from '../../components/States';
 import { useAccount } from '../../hooks/account';
-import { useAction } from '../../hooks/action';
 import { useApiForm, type Form } from '../../hooks/form';
 import { useList } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
@@ -105,11 +104,6 @@ export default function AssignPage({ assignment }: Screens['AssignSteward']): Re
     success: phrase('Saved', '已保存'),
     onDone: () => go.goBack(),
   });
-  const ending = phrase('End the assignment', '取消指派');
-  const remove = useAction(() => call(assignmentApi.remove, { params }), {
-    ask: { title: phrase('End this assignment?', '取消该指派？'), action: ending, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
     <Page
       title={assignment ? coverageOf(assignment) : phrase('Assign a steward', '指派管家')}
@@ -140,7 +134,12 @@ export default function AssignPage({ assignment }: Screens['AssignSteward']): Re
         />
       </Panel>
       {assignment && (
-        <ActionButton variant="danger" label={ending} busy={remove.isBusy} onPress={remove.run} />
+        <AskFirstButton
+          label={phrase('End the assignment', '取消指派')}
+          question={phrase('End this assignment?', '取消该指派？')}
+          act={() => call(assignmentApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
       )}
     </Page>
   );

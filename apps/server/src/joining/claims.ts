@@ -67,6 +67,7 @@ async function endFor(tx: Tx, { unitId, livesAs, endsAt }: EntryRow): Promise<nu
     .where(where => where.and({ unitId, status: 'active', role: 'resident' }));
   const ends = (await listed.unionAll(living).execute()).map(resident => resident.endsAt ?? Infinity);
   const last = Math.max(...ends);
+  if (ends.length > 0 && last <= tx.now) throw problems.notFound();
   return Number.isFinite(last) ? last : null;
 }
 

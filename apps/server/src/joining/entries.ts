@@ -8,7 +8,7 @@ import { getUser } from '../accounts/users';
 import { audit } from '../audit/record';
 import { personOrHomeMatches } from '../people/search';
 import { fetchPage } from '../platform/database/paging';
-import type { Db, Row, Tables, Tx } from '../platform/database/store';
+import { takeTurn, type Db, type Row, type Tables, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
 
@@ -93,7 +93,11 @@ export function addListRoutes(server: Server): void {
  * When the last owner of a home leaves, the owners who never joined have left too, and likewise
  * for tenants. Nothing says whose family an entry is, so those end in either case.
  */
-async function endUnclaimed(server: Server, tx: Tx, { unitId, tenure }: Row<'memberships'>): Promise<void> {
+async function endUnclaimed(
+  server: Server,
+  tx: Tx,
+  { unitId, tenure }: Pick<Row<'memberships'>, 'unitId' | 'tenure'>,
+): Promise<void> {
   if (!unitId || !tenure) return;
   const remaining = await tx
     .selectFrom('memberships')
@@ -106,9 +110,33 @@ async function endUnclaimed(server: Server, tx: Tx, { unitId, tenure }: Row<'mem
   );
 }
 
+/** A tenancy that runs out takes its listed family along, even if the tenant never joined. */
+async function endLapsed(server: Server, now: number): Promise<void> {
+  const due = await server.store.read
+    .selectFrom('listedResidents')
+    .select(['id', 'unitId', 'livesAs'])
+    .where('endsAt', '<=', now)
+    .where('status', '=', 'waiting')
+    .execute();
+  for (const { id, unitId, livesAs } of due) {
+    await server.store.write(async tx => {
+      await takeTurn(tx, 'units', unitId);
+      await changeEntries(server, tx, { status: 'ended' }, having({ id, status: 'waiting' }), where =>
+        where('endsAt', '<=', now),
+      );
+      const tenants = tx
+        .selectFrom('listedResidents')
+        .select('id')
+        .where(having({ unitId, livesAs, status: 'waiting' }));
+      if (livesAs === 'tenant' && !(await tenants.executeTakeFirst()))
+        await endUnclaimed(server, tx, { unitId, tenure: livesAs });
+    });
+  }
+}
+
 /** Spends an entry however its person arrives or leaves, so that it is never a way back in. */
 export function followMembers(server: Server): void {
-  const { hooks, sweeps, store } = server;
+  const { hooks } = server;
 
   async function spend(tx: Tx, { unitId, userId }: Row<'memberships'>): Promise<void> {
     if (!unitId) return;
@@ -147,11 +175,5 @@ export function followMembers(server: Server): void {
     );
   });
 
-  sweeps.add('lapsed list entries', HOUR, now =>
-    store.write(tx =>
-      changeEntries(server, tx, { status: 'ended' }, having({ status: 'waiting' }), where =>
-        where('endsAt', '<=', now),
-      ),
-    ),
-  );
+  server.sweeps.add('lapsed list entries', HOUR, now => endLapsed(server, now));
 }

@@ -190,13 +190,13 @@ describe('an entry admits nobody, and importing it again changes nothing,', () =
     expect(await inbox(estate.admin)).toContain('Building 1 · 2 is not their home');
   });
 
-  test('after its last day', async () => {
-    const phone = freshNumber();
-    const estate = await listed(`3,Lin,${phone},,tenant,${inDays(1)}`);
+  test('after its last day, nor do those of the tenant’s family', async () => {
+    const [phone, child] = [freshNumber(), freshNumber()];
+    const estate = await listed(`3,Lin,${phone},,tenant,${inDays(1)}`, `3,Child,${child},,family,`);
     await world.advance(2 * DAY);
-    await expectSpent(estate, phone);
+    for (const address of [phone, child]) await expectSpent(estate, address);
     expect(await estate.load([`3,Lin,${phone},,tenant,${inDays(9)}`])).toMatchObject({ updated: 0 });
-    expect(await estate.entries('ended')).toHaveLength(1);
+    expect(await estate.entries('ended')).toHaveLength(2);
   });
 
   test('for someone who joined another way and left, before the import or after', async () => {

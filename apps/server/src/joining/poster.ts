@@ -7,7 +7,7 @@ import type { Server } from '../platform/server';
 const STYLE = `@page { size: A4; margin: 16mm }
 body { font: 16pt/1.35 system-ui, sans-serif; color: #0F172A; max-width: 178mm; margin: auto; text-align: center; overflow-wrap: anywhere }
 h1 { font-size: 30pt; margin: 6mm 0 0; color: #1E40AF } h2 { font-size: 22pt; margin: 4mm 0 0 }
-svg { width: 100mm; max-width: 100% } ol { text-align: left; margin: 6mm 0 0 } li { margin-bottom: 4mm }
+svg { width: 125mm; max-width: 100% } ol { text-align: left; margin: 6mm 0 0 } li { margin-bottom: 4mm }
 span { display: block; font-size: 0.8em; color: #475569 } code { display: block; font-size: 10pt }`;
 
 const heading = phrase('Open the doors with your phone', '用手机开门');

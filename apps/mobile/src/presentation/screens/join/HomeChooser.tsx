@@ -23,7 +23,7 @@ export interface ChosenHome {
 
 interface StepProps<Choice> {
   onChoose(choice: Choice): void;
-  onBack?(): void;
+  onBack?: (() => void) | undefined;
 }
 
 const noUnits = {
@@ -32,11 +32,12 @@ const noUnits = {
   hint: phrase('Ask the office to add yours.', '请联系物业添加您的房屋。'),
 } as const;
 
-function CommunityStep({ onChoose }: StepProps<Community>): ReactElement {
+function CommunityStep({ onChoose, onBack }: StepProps<Community>): ReactElement {
   const [search, setSearch] = useState('');
   return (
     <ListPage
       title={phrase('Join your community', '加入小区')}
+      onBack={onBack}
       list={useList(communityApi.search, { query: { search: useSettled(search) } })}
       renderItem={community => (
         <Row
@@ -112,12 +113,12 @@ function UnitStep({
 }
 
 /** Community, then building, then unit. A poster's link answers the first. */
-export function HomeChooser({ onChoose }: StepProps<ChosenHome>): ReactElement {
+export function HomeChooser({ onChoose, onBack }: StepProps<ChosenHome>): ReactElement {
   const [chosen, setCommunity] = useState<Community | null>(null);
   const scanned = usePosterCommunity();
   const community = chosen ?? scanned;
   const [building, setBuilding] = useState<Building | null>(null);
-  if (!community) return <CommunityStep onChoose={setCommunity} />;
+  if (!community) return <CommunityStep onChoose={setCommunity} onBack={onBack} />;
   function chooseAgain(): void {
     forgetLink();
     setCommunity(null);

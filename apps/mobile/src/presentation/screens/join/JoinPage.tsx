@@ -75,7 +75,10 @@ export default function JoinPage(): ReactElement {
     );
   }
   if (!home && !listed.data && !listed.error) return <Spinner />;
-  if (!home) return <HomeChooser onChoose={setHome} />;
+  if (!home)
+    return (
+      <HomeChooser onChoose={setHome} onBack={wantsAnother ? () => setWantsAnother(false) : undefined} />
+    );
   return (
     <Page
       title={phrase('Apply to join', '申请入住')}

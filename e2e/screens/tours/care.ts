@@ -4,7 +4,11 @@ export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');
   const resident = await open('resident');
   await resident.tap(t('Environment', '环境监测'));
+  await resident.sees(t('Last 24 h', '最近 24 小时'));
   await shoot(resident, 'environment');
+  await resident.tap(t('CO₂', '二氧化碳'));
+  await resident.text(/ppm$/).nth(1).scrollIntoViewIfNeeded();
+  await shoot(resident, 'environment-indoors');
   await resident.tap(back, t('Guardianship', '家人守护'));
   await shoot(resident, 'guardianship');
   await resident.tap('Sample Relative');
@@ -28,7 +32,9 @@ export default (async ({ open, shoot, t }) => {
 
   const admin = await open('admin');
   await admin.tap(t('Manage', '管理'), t('Sensors', '传感器'));
+  await admin.sees('Sample garden');
   await shoot(admin, 'sensors');
   await admin.tap('Sample bedside button');
+  await admin.sees('1202');
   await shoot(admin, 'sensor-editor');
 }) satisfies Tour;

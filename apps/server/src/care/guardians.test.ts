@@ -9,6 +9,7 @@ import { HOUR, MINUTE } from '@smart-community/core/time';
 import { expect, test } from 'vitest';
 import { linked } from '../../../../testing/sensors';
 import { useWorld } from '../../../../testing/use-world';
+import { findSilences } from './watches';
 
 const world = useWorld();
 
@@ -164,4 +165,15 @@ test('a link and its alerts end when either side moves out or deletes their acco
   await admin.call(membershipApi.remove, { params: { id: mover.membershipId }, body: {} });
   await deleter.call(profileApi.deleteAccount);
   expect([await linksOf(guardian), await alertsOf(guardian)]).toEqual([[], []]);
+});
+
+test('sweeps that run at the same moment, as on several servers, raise one alert', async () => {
+  const [guardian, ward] = (await world.estate()).residents;
+  const { id } = await linked(guardian, ward);
+  const overdue = { since: world.now() - 7 * HOUR, dueAt: 0 };
+  await world.server.store.write(tx =>
+    tx.updateTable('careWatches').set(overdue).where('linkId', '=', id).execute(),
+  );
+  await Promise.all([1, 2, 3, 4].map(() => findSilences(world.server, world.now())));
+  expect(await alertsOf(guardian)).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import { phrase } from '@smart-community/core/phrase';
 import { MINUTE } from '@smart-community/core/time';
 import { getUser } from '../accounts/users';
 import type { Row } from '../platform/database/store';
@@ -8,6 +9,10 @@ import { wordsOf } from './words';
 const PAUSE = 2 * MINUTE;
 const MAX_TURNS = 15;
 const AT_ONCE = 50;
+const request = phrase(
+  'Please check on them, and acknowledge in the app.',
+  '请尽快查看情况，并在应用中确认。',
+);
 
 type RecipientRow = Row<'alertRecipients'>;
 
@@ -37,7 +42,7 @@ async function write(
   // The server does not know a person's language.
   const letter = {
     subject: `${title.zh} / ${title.en}`.replace(/\s+/g, ' '),
-    text: [title.zh, body.zh, title.en, body.en].join('\n'),
+    text: [title.zh, body.zh, request.zh, title.en, body.en, request.en].join('\n'),
     alert: { type: alert.type, name: alert.name },
   };
   for (const to of addresses) {

@@ -1,6 +1,6 @@
 import { alertTitle, gatewayOfflineNote } from '@smart-community/core/care/alerts';
 import { unitLabel } from '@smart-community/core/people/units';
-import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
+import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
 import { localTime } from '@smart-community/core/time';
 import { getUnit } from '../people/units';
 import type { Db, Row } from '../platform/database/store';
@@ -20,7 +20,6 @@ export async function wordsOf(db: Db, alert: Row<'careAlerts'>): Promise<{ title
       unitId && unitLabel(await getUnit(db, communityId, unitId)),
       `${date} ${time}`,
       alert.gatewayOffline === 1 && gatewayOfflineNote,
-      phrase('Please check on them, and acknowledge in the app.', '请尽快查看情况，并在应用中确认。'),
     ]),
   };
 }

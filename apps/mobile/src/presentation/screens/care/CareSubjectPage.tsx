@@ -45,7 +45,7 @@ function Enrolment({ people }: { people: Relative[] }): ReactElement {
     people.find(({ id }) => id === membershipId);
   const form = useApiForm<SubjectValues, unknown>({
     schema: subjectInput,
-    defaults: { deviceIds: [], noMotionHours: '12', silenceHours: '' },
+    defaults: { deviceIds: [], noMotionHours: '12', silenceHours: '24' },
     draft: 'care-subject.new',
     send: (values, requestId) =>
       call(subjectApi.create, {

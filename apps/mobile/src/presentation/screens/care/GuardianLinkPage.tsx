@@ -93,6 +93,8 @@ function LinkDetails({ link }: { link: GuardianLink }): ReactElement {
   });
   return (
     <>
+      {isActive && (isGuardian || link.wardId === user.id) && <LastEvents id={id} />}
+      {isGuardian && <SilenceSetting link={link} />}
       <ConsentPanel
         consent={link}
         terms={phrase(
@@ -101,8 +103,6 @@ function LinkDetails({ link }: { link: GuardianLink }): ReactElement {
         )}
         agree={() => call(guardianApi.accept, { params })}
       />
-      {isGuardian && <SilenceSetting link={link} />}
-      {isActive && (isGuardian || link.wardId === user.id) && <LastEvents id={id} />}
       <ActionButton variant="danger" label={ending} busy={end.isBusy} onPress={end.run} />
     </>
   );
@@ -113,7 +113,7 @@ export default function GuardianLinkPage({ id }: Screens['GuardianLink']): React
   const link = links.data?.find(each => each.id === id);
   if (links.data && !link) return <EndedPage title={title} />;
   return (
-    <Page title={title} reply={links}>
+    <Page title={link?.wardName || title} reply={links}>
       <Loaded reply={links}>{() => link && <LinkDetails link={link} />}</Loaded>
     </Page>
   );

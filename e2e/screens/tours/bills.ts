@@ -4,6 +4,7 @@ export default (async ({ open, shoot, t }) => {
   const back = t('Back', '返回');
   const resident = await open('resident');
   await resident.tap(t('Bills', '账单缴费'));
+  await resident.sees('Sample water');
   await shoot(resident, 'bills');
   await resident.page
     .getByRole('button', { name: /^Sample management fee/ })

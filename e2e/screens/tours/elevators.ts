@@ -2,6 +2,7 @@ import type { Tour } from '../tour';
 
 export default (async ({ open, shoot, t }) => {
   const resident = await open('resident');
+  await resident.control(t('Call Elevator', '呼叫电梯')).waitFor();
   await shoot(resident, 'home-with-elevator');
   await resident.tap(
     t('Call Elevator', '呼叫电梯'),

@@ -121,7 +121,7 @@ export function addBillChanges(server: Server): void {
         );
         return presentBill(bill);
       }
-      const occupancyId = (await findDebtors(tx, communityId, facts.unitId))(facts.unitId, facts.period);
+      const occupancyId = (await findDebtors(tx, communityId, [facts.unitId]))(facts.unitId, facts.period);
       await tx
         .insertInto('bills')
         .values({ ...facts, id, communityId, occupancyId, itemKey: itemKey(facts.item), createdAt: tx.now })

@@ -16,17 +16,17 @@ import type { BillFacts } from './tables';
 type Owed = Pick<BillFacts, 'communityId' | 'unitId' | 'occupancyId'>;
 export const billViews = [billApi.list, billApi.get, billApi.total];
 
-/** Gives the occupancy that owes for a period, of one unit or of any in the community. */
+/** Gives the occupancy that owes for a period of any of these units. */
 export async function findDebtors(
   db: Db,
   communityId: string,
-  onlyUnitId?: string,
+  unitIds: string[],
 ): Promise<(unitId: string, period: string) => string | null> {
   const { timezone } = await getCommunity(db, communityId);
   const all = await db
     .selectFrom('occupancies')
     .select(['id', 'unitId', 'createdAt', 'endedAt'])
-    .where(where => where.and(onlyUnitId ? { unitId: onlyUnitId } : { communityId }))
+    .where('unitId', 'in', unitIds)
     .execute();
   const stays = new Map<string, Stay[]>();
   for (const stay of all) stays.set(stay.unitId, [...(stays.get(stay.unitId) ?? []), stay]);
@@ -39,6 +39,7 @@ export async function findDebtors(
 
 /** Who hears of these bills: the households' owners and tenants, or for a vacant unit its owners. */
 export async function payersOf(db: Db, bills: Owed[]): Promise<string[]> {
+  if (bills.length === 0) return [];
   const households = bills.flatMap(({ occupancyId }) => occupancyId ?? []);
   const vacant = bills.flatMap(({ occupancyId, unitId }) => (occupancyId ? [] : unitId));
   const seats = await db
@@ -89,7 +90,7 @@ export async function adoptBills(server: Server, tx: Tx, member: Row<'membership
     .where('occupancyId', 'is', null)
     .execute();
   if (waiting.length === 0) return;
-  const debtor = await findDebtors(tx, communityId, unitId);
+  const debtor = await findDebtors(tx, communityId, [unitId]);
   const ids = waiting.filter(({ period }) => debtor(unitId, period) === occupancyId).map(({ id }) => id);
   if (ids.length === 0) return;
   await tx.updateTable('bills').set({ occupancyId }).where('id', 'in', ids).execute();

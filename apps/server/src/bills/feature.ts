@@ -1,4 +1,3 @@
-import { HOUR } from '@smart-community/core/time';
 import type { Feature } from '../platform/server';
 import { addBillChanges } from './changes';
 import { adoptBills, reportArrears } from './debtors';
@@ -9,9 +8,9 @@ import { addBillViews } from './views';
 
 export const bills: Feature = {
   migrations: { '0340-bills': createBillTables },
-  tables: { bills: { by: 'claimedBy', onDeletion: 'keep' }, stagedBills: 'none', paymentMethods: 'none' },
+  tables: { bills: { by: 'claimedBy', onDeletion: 'keep' }, paymentMethods: 'none' },
   register(server) {
-    const { hooks, sweeps, store } = server;
+    const { hooks } = server;
     addBillViews(server);
     addBillChanges(server);
     addBillImport(server);
@@ -25,14 +24,6 @@ export const bills: Feature = {
         .set({ claimedBy: null, claimNote: '' })
         .where('claimedBy', '=', userId)
         .execute(),
-    );
-    sweeps.add('abandoned bill imports', HOUR, now =>
-      store.write(tx =>
-        tx
-          .deleteFrom('stagedBills')
-          .where('createdAt', '<', now - HOUR)
-          .execute(),
-      ),
     );
   },
 };

@@ -1,29 +1,20 @@
 import { itemKey } from '@smart-community/core/bills/api';
 import { lastDayOf } from '@smart-community/core/bills/period';
 import { formatCents } from '@smart-community/core/money';
-import { unitKey, unitLabel } from '@smart-community/core/people/units';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import type { ImportJob, Line } from '../imports/importer';
 import { pacer } from '../imports/pace';
+import { unitFinder } from '../imports/unit-cells';
 import { inSlices } from '../platform/database/paging';
 import type { Db, Row } from '../platform/database/store';
-import { findDebtors } from './debtors';
 import type { SheetBill } from './sheet-format';
 import type { BillFacts } from './tables';
 
-const storedColumns = [
-  'id',
-  'unitId',
-  'occupancyId',
-  'period',
-  'itemKey',
-  'amountCents',
-  'dueDate',
-  'status',
-] as const;
+const storedColumns = ['unitId', 'period', 'itemKey', 'amountCents', 'dueDate', 'status'] as const;
 type Stored = Pick<Row<'bills'>, (typeof storedColumns)[number]>;
 type Identity = Pick<Stored, 'unitId' | 'period' | 'itemKey'>;
+
+export type Charge = Identity & Pick<BillFacts, 'item' | 'amountCents' | 'dueDate'>;
 
 const keyOf = (bill: Identity): string => `${bill.unitId} ${bill.period} ${bill.itemKey}`;
 
@@ -62,63 +53,38 @@ function whySettled({ status, amountCents }: Stored): Phrase {
       );
 }
 
-/** The file's bills that are new, and those that change an unpaid one, whose id they keep. */
+/** The file's bills that are new, and those that change an unpaid one. */
 export async function compareBills(
   db: Db,
   lines: Line<SheetBill>[],
-  { caller: { communityId }, reject }: ImportJob,
-  now: number,
-): Promise<{ created: BillFacts[]; updated: BillFacts[] }> {
+  { caller, reject }: ImportJob,
+): Promise<{ created: Charge[]; updated: Charge[] }> {
   const pace = pacer();
-  const units = await db
-    .selectFrom('units')
-    .select(['id', 'sortKey'])
-    .where('communityId', '=', communityId)
-    .execute();
-  const unitIds = new Map(units.map(({ id, sortKey }) => [sortKey, id]));
+  const findUnit = await unitFinder(db, caller.communityId);
   const placed: (Identity & { line: Line<SheetBill> })[] = [];
   for (const line of lines) {
-    const unitId = unitIds.get(unitKey(line.item));
-    if (unitId) placed.push({ line, unitId, period: line.item.period, itemKey: itemKey(line.item.item) });
-    else {
-      const { en, zh } = unitLabel(line.item);
-      reject(
-        line,
-        phrase(`There is no unit ${en}. Add it under Units first`, `没有房屋 ${zh}，请先在“房屋”中添加`),
-      );
-    }
+    const unitId = findUnit(line.item);
+    if (typeof unitId !== 'string') reject(line, unitId);
+    else placed.push({ line, unitId, period: line.item.period, itemKey: itemKey(line.item.item) });
     await pace();
   }
 
-  const debtor = await findDebtors(db, communityId);
   const stored = await storedLike(db, placed);
-  const created: BillFacts[] = [];
-  const updated: BillFacts[] = [];
+  const created: Charge[] = [];
+  const updated: Charge[] = [];
   for (const { line, ...identity } of placed) {
     await pace();
-    const { item, amountCents, dueDate, period } = line.item;
-    const facts = { ...identity, communityId, item, amountCents, createdAt: now };
+    const { item, amountCents, period } = line.item;
     const earlier = stored.get(keyOf(identity)) ?? [];
     const standing = earlier.find(({ status }) => status !== 'void');
+    const dueDate = line.item.dueDate ?? standing?.dueDate ?? lastDayOf(period);
+    const charge = { ...identity, item, amountCents, dueDate };
     if (!standing) {
       // Importing the same file again must not bring back what the office has voided.
-      if (earlier.some(voided => voided.amountCents === amountCents)) continue;
-      created.push({
-        ...facts,
-        id: newId(),
-        occupancyId: debtor(identity.unitId, period),
-        dueDate: dueDate ?? lastDayOf(period),
-      });
+      if (!earlier.some(voided => voided.amountCents === amountCents)) created.push(charge);
     } else if (standing.status !== 'unpaid') {
       if (standing.amountCents !== amountCents) reject(line, whySettled(standing));
-    } else if (standing.amountCents !== amountCents || (dueDate ?? standing.dueDate) !== standing.dueDate) {
-      updated.push({
-        ...facts,
-        id: standing.id,
-        occupancyId: standing.occupancyId,
-        dueDate: dueDate ?? standing.dueDate,
-      });
-    }
+    } else if (standing.amountCents !== amountCents || standing.dueDate !== dueDate) updated.push(charge);
   }
   return { created, updated };
 }

@@ -1,9 +1,10 @@
 import { billCents, billInput, itemKey } from '@smart-community/core/bills/api';
 import { amountFaults } from '@smart-community/core/money';
-import { unitInput, unitKey, type UnitAddress } from '@smart-community/core/people/units';
+import { unitKey, type UnitAddress } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import type { FileFormat } from '../imports/read-lines';
 import type { SheetRow } from '../imports/row';
+import { readUnitAddress, unitColumns } from '../imports/unit-cells';
 
 export interface SheetBill extends UnitAddress {
   period: string;
@@ -14,10 +15,9 @@ export interface SheetBill extends UnitAddress {
 
 type Key = keyof UnitAddress | 'period' | 'item' | 'amount' | 'dueDate';
 
-/** Some programs save building 3 as 3.0. */
-const code = (cell: string): string => cell.replace(/^(\d+)\.0+$/, '$1');
-
 function centsOf(row: SheetRow<Key>): number {
+  // Accountants write zero as a dash, but n/a may be an amount that is still missing.
+  if (/^n\/a$/i.test(row.cells.amount)) row.refuse(amountFaults.notAmount, 'amount');
   const yuan = row.number('amount') ?? 0;
   const cents = Math.round(yuan * 100);
   // A formula's 19.990000000000002 is 19.99. But 1.200 may be 1,200, and 255.075 needs the office's own rounding.
@@ -28,19 +28,8 @@ function centsOf(row: SheetRow<Key>): number {
 
 export const billSheet: FileFormat<Key, SheetBill> = {
   columns: {
-    building: {
-      heading: phrase('Building', '楼栋'),
-      synonyms: ['楼号', '栋号', '楼栋号', '幢', '栋', 'Block'],
-      required: true,
-      fillsDown: true,
-    },
-    entrance: { heading: phrase('Entrance', '单元'), synonyms: ['单元号', 'Staircase'], fillsDown: true },
-    number: {
-      heading: phrase('Number', '房号'),
-      synonyms: ['房间号', '门牌号', '室号', 'Room', 'Unit', 'Unit No', 'Apartment'],
-      required: true,
-      fillsDown: true,
-    },
+    ...unitColumns,
+    number: { ...unitColumns.number, fillsDown: true },
     period: {
       heading: phrase('Period', '账期'),
       synonyms: [
@@ -86,11 +75,8 @@ export const billSheet: FileFormat<Key, SheetBill> = {
     const amountCents = centsOf(row);
     // Offices list every home, also those with nothing to pay.
     if (amountCents === 0) return null;
-    const { building, entrance, number } = unitInput.shape;
     return {
-      building: row.parse('building', building, code(row.cells.building)),
-      entrance: row.parse('entrance', entrance, code(row.cells.entrance)),
-      number: row.parse('number', number, code(row.cells.number)),
+      ...readUnitAddress(row),
       period: row.parse('period', billInput.shape.period),
       item: row.parse('item', billInput.shape.item),
       amountCents: row.parse('amount', billCents, amountCents),

@@ -1,5 +1,5 @@
 import type { BillStatus } from '@smart-community/core/bills/api';
-import { sql, type CreateTableBuilder, type Generated } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import {
   addIndex,
   communityTable,
@@ -31,24 +31,17 @@ declare module '../platform/database/store' {
       claimNote: Generated<string>;
       officeNote: Generated<string>;
     };
-    /** Rows of a running import, put aside so that one short write can make them bills. */
-    stagedBills: BillFacts & { importId: string };
     paymentMethods: CommunityRow & { name: string; instructions: string; photoId: string | null };
   }
 }
 
-type Table = CreateTableBuilder<string, string>;
-
-const withCharge = (table: Table): Table =>
-  table
+export async function createBillTables(db: AnyDb): Promise<void> {
+  await communityTable(db, 'bills')
     .addColumn('period', 'text', required)
     .addColumn('item', 'text', required)
     .addColumn('itemKey', 'text', required)
     .addColumn('amountCents', 'integer', required)
-    .addColumn('dueDate', 'text', required);
-
-export async function createBillTables(db: AnyDb): Promise<void> {
-  await withCharge(communityTable(db, 'bills'))
+    .addColumn('dueDate', 'text', required)
     .addColumn('unitId', 'text', refersTo('units'))
     .addColumn('occupancyId', 'text', mayReferTo('occupancies'))
     .addColumn('status', 'text', column => column.notNull().defaultTo('unpaid'))
@@ -66,16 +59,6 @@ export async function createBillTables(db: AnyDb): Promise<void> {
   );
   await sql`create index bills_claimant on bills ("claimedBy") where "claimedBy" is not null`.execute(db);
   await sql`create index occupancies_to_bill on occupancies ("unitId", "createdAt")`.execute(db);
-
-  await withCharge(db.schema.createTable('stagedBills'))
-    .addColumn('importId', 'text', required)
-    .addColumn('id', 'text', required)
-    .addColumn('communityId', 'text', required)
-    .addColumn('createdAt', 'bigint', required)
-    .addColumn('unitId', 'text', required)
-    .addColumn('occupancyId', 'text')
-    .addPrimaryKeyConstraint('stagedBills_key', ['importId', 'id'])
-    .execute();
 
   await communityTable(db, 'paymentMethods')
     .addColumn('name', 'text', required)

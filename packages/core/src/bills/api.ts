@@ -241,12 +241,6 @@ export const billProblems = {
     'This unit already has a bill for that item and period',
     '该房屋在此账期已有同一项目的账单',
   ),
-  changedMeanwhile: problem(
-    409,
-    'bills_changed',
-    'Bills or households changed during the import, so nothing was saved. Import the file again',
-    '导入期间账单或住户发生了变化，未保存任何内容，请重新导入',
-  ),
   tooManyMethods: problem(
     409,
     'too_many_payment_methods',

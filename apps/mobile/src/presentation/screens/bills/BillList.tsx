@@ -8,6 +8,7 @@ import { Stack } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
 import { Row, RowGroup } from '../../components/Rows';
 import { Words } from '../../components/Words';
+import { space } from '../../constants/theme';
 import { useCommunityTime } from '../../hooks/account';
 import { owedByNames, tagOf } from './wording';
 
@@ -34,7 +35,7 @@ export function BillList({ showsUnit, onOpen, ...page }: BillListProps): ReactEl
       renderItem={bill => (
         <Stack>
           {opensPeriod.has(bill) && (
-            <Words role="heading" weight="medium" tone="quiet">
+            <Words role="heading" weight="medium" tone="quiet" style={{ marginTop: space.sm }}>
               {periodLabel(bill.period)}
             </Words>
           )}

@@ -8,7 +8,8 @@ import {
   startOccupancy,
 } from '../people/lifecycle';
 import { presentHousemate, type MemberRow } from '../people/members';
-import { flag } from '../platform/database/store';
+import { flag, type Tx } from '../platform/database/store';
+import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
 import { recordChange, visitToChange } from './visit';
 
@@ -18,12 +19,35 @@ function coversFamily(members: MemberRow[], chosenIds: string[]): boolean {
   return family.length === chosenIds.length && family.every(({ id }) => chosenIds.includes(id));
 }
 
+/** Owners who live elsewhere are in no household's room, yet their screen says whether the home is empty. */
+async function refreshLandlords(
+  { live }: Server,
+  tx: Tx,
+  { communityId, unitId }: { communityId: string; unitId: string | null },
+): Promise<void> {
+  if (!unitId) return;
+  const members = await tx
+    .selectFrom('memberships')
+    .select(['userId', 'status', 'livesHere'])
+    .where('unitId', '=', unitId)
+    .execute();
+  const landlords = members.filter(({ status, livesHere }) => status === 'active' && !livesHere);
+  live.stale(
+    tx,
+    landlords.map(({ userId }) => rooms.user(communityId, userId)),
+    householdApi.get,
+  );
+}
+
 /**
  * Letting ends the owners' occupancy and starts one for the tenants. Whatever is kept by occupancy
  * is thus hidden each way, with no rule for each feature to remember.
  */
 export function addLettingRoutes(server: Server): void {
-  const { router, store } = server;
+  const { router, store, hooks } = server;
+
+  hooks.on('occupancyEnded', (tx, occupancy) => refreshLandlords(server, tx, occupancy));
+  hooks.on('membershipActivated', (tx, membership) => refreshLandlords(server, tx, membership));
 
   router.add(
     householdApi.letHome,

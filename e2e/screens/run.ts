@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { ApiClient } from '../../cli/api-client';
 import { startDemo } from '../../cli/demo/demo';
+import { faultsOn } from '../inspect';
 import { launchBrowser, Phone, webRoot, type PhoneOptions } from '../phone';
 
 const looks: Record<string, PhoneOptions> = {
@@ -58,10 +59,12 @@ for (const lookName of values.look ?? Object.keys(looks)) {
           const as = key ? await new ApiClient(demo.url).call(sampleSignIn, { body: { key } }) : undefined;
           return phones[phones.push(await Phone.open(browser, demo.url, { ...look, as })) - 1];
         },
-        async shoot({ page }: Phone, name: string) {
+        async shoot(phone: Phone, name: string) {
+          const { page } = phone;
           // Long enough for a reply to arrive and a sheet to fade in.
           await page.waitForTimeout(500);
           await page.screenshot({ path: files[files.push(`screens/${lookName}/${name}.png`) - 1] });
+          for (const fault of await faultsOn(phone)) console.error(`${name} (${lookName}): ${fault}`);
         },
       });
     } catch (error) {

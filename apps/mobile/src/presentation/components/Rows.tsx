@@ -21,6 +21,7 @@ export interface RowProps {
   /** A control of its own at the end, such as an `IconButton`. */
   end?: ReactNode;
   isDestructive?: boolean;
+  testID?: string;
 }
 
 const marks = {
@@ -39,6 +40,7 @@ export function Row({
   role = 'radio',
   end,
   isDestructive,
+  testID,
 }: RowProps): ReactElement {
   const { quiet, tones } = usePalette();
   const { isLargeText } = useLayout();
@@ -71,6 +73,7 @@ export function Row({
           label={joinPhrases([title, detail, tag && tag.label], ', ')}
           onPress={onPress}
           style={styles.main}
+          testID={testID}
           {...(isChoice && { role, checked })}
         >
           {content}

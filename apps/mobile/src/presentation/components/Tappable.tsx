@@ -12,6 +12,7 @@ export interface TappableProps {
   checked?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  testID?: string | undefined;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,6 +25,7 @@ export function Tappable({
   checked,
   disabled,
   busy,
+  testID,
   style,
   children,
 }: TappableProps): ReactElement {
@@ -34,6 +36,7 @@ export function Tappable({
       aria-checked={checked}
       aria-busy={busy}
       disabled={disabled}
+      testID={testID}
       activeOpacity={0.6}
       onPress={() => void onPress()}
       style={[{ minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET }, style]}

@@ -40,5 +40,7 @@ export function Slot<Name extends keyof Slots>({
 
 export function EntryRow({ screen, label, icon, tone }: Entry): ReactElement {
   const go = useGo();
-  return <Row title={label} icon={icon} tone={tone} onPress={() => go.navigate(screen as never)} />;
+  return (
+    <Row testID="entry" title={label} icon={icon} tone={tone} onPress={() => go.navigate(screen as never)} />
+  );
 }

@@ -23,6 +23,7 @@ function ServiceTile({ screen, label, icon, tone }: Entry): ReactElement {
   const go = useGo();
   return (
     <Tappable
+      testID="entry"
       label={label}
       onPress={() => go.navigate(screen as never)}
       style={[styles.tile, { backgroundColor: usePalette().card }]}

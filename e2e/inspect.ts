@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Phone } from './phone';
+
+const giveaways =
+  /could not be shown|Could not load this|无法显示此页面|加载失败|undefined|NaN|\[object |[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-/;
+
+/** What is plainly wrong with the screen on show: serious accessibility faults, sideways overflow, raw values. */
+export async function faultsOn({ page }: Phone): Promise<string[]> {
+  // A framed page with scripts off cannot be scanned from outside.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
+  const faults = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  if (await page.evaluate('document.documentElement.scrollWidth > innerWidth'))
+    faults.push('wider than the window');
+  return [...faults, ...(giveaways.exec(await page.innerText('body')) ?? [])];
+}
+
+/** Opens each screen that a tab's tiles or rows lead to, and yields its name while it is on show. */
+export async function* eachScreenOf(phone: Phone, tab: string): AsyncIterable<string> {
+  const { page } = phone;
+  const entries = page.getByTestId('entry').filter({ visible: true });
+  await phone.tap(tab);
+  await entries.first().waitFor();
+  yield tab;
+  for (let index = 0; index < (await entries.count()); index += 1) {
+    const name = await entries.nth(index).getAttribute('aria-label');
+    await entries.nth(index).click();
+    const back = phone.control(/^(Back|返回)$/);
+    await back.waitFor();
+    await page.locator('[role="progressbar"]:visible').first().waitFor({ state: 'detached' });
+    yield name;
+    await back.click();
+    await entries.first().waitFor();
+  }
+}

@@ -1,3 +1,4 @@
+import { escapeHtml } from '@smart-community/core/rich-text/escape';
 import { serves } from '@smart-community/core/directory/answering';
 import {
   categories,
@@ -28,8 +29,7 @@ export function addLobbySheetRoute({ router, store, clock }: Server): void {
     const community = await getCommunity(store.read, caller.communityId);
     const shown = publicViewOf(await readEntries(store.read, community.id));
     const entries = [...shown.values()].filter(entry => serves(entry, building ? [building] : []));
-    const html = (words: Phrase | string): string =>
-      say(words, language).replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
+    const html = (words: Phrase | string): string => escapeHtml(say(words, language));
 
     function row(entry: ServicePhone): string {
       const fallback = shown.get(entry.fallbackId ?? '');

@@ -1,3 +1,4 @@
+import { escapeHtml } from '@smart-community/core/rich-text/escape';
 import type { Community } from '@smart-community/core/communities/api';
 import { isPassCode, spacedPin } from '@smart-community/core/doors/pass-code';
 import { passApi } from '@smart-community/core/passes/api';
@@ -40,7 +41,7 @@ const endings: Record<Exclude<PassStatus, 'active'>, Phrase> = {
 };
 
 function asHtml(words: Phrase | string, language: Language): string {
-  return say(words, language).replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+  return escapeHtml(say(words, language));
 }
 
 function pageAround(content: string, language: Language): string {

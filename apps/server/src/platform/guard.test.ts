@@ -99,6 +99,23 @@ test('from within their own community, this one’s ids change nothing and revea
   expect(world.pulses(estate.gateId)).toBe(0);
 });
 
+test('a cursor of the wrong shape breaks no list', async () => {
+  const lists = routes().filter(
+    ({ method, path, query }) => method === 'GET' && !path.includes(':') && query,
+  );
+  const broken = [];
+  for (const position of [['x'], ['x', 'x'], ['x', 'x', 'x'], [2 ** 52], [2 ** 52, 2 ** 52]]) {
+    const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
+    for (const route of lists) {
+      for (const who of [estate.admin, estate.residents[0]]) {
+        const { status } = await who.fetch(route, { query: { cursor } });
+        if (status >= 500) broken.push(`${nameOf(route)} ${position}`);
+      }
+    }
+  }
+  expect([lists.length > 30, broken]).toEqual([true, []]);
+});
+
 test('the OpenAPI document describes every route', async () => {
   const { paths } = await (await fetch(`${world.url}/openapi.json`)).json();
   const undescribed = routes().filter(

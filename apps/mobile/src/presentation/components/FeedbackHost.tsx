@@ -12,8 +12,11 @@ import { Words } from './Words';
 
 function ToastView({ words, tone }: Toast): ReactElement {
   const { tones, onInk } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  // News comes unasked, perhaps in mid-typing, so it keeps clear of the keyboard and a page's footer.
+  const place = tone === 'brand' ? { top: top + space.sm } : { bottom: bottom + 72 };
   return (
-    <View style={[styles.lane, { bottom: useSafeAreaInsets().bottom + 72 }]}>
+    <View style={[styles.lane, place]}>
       <View role="alert" style={[styles.toast, { backgroundColor: tones[tone].ink }]}>
         <Icon
           name={tone === 'good' ? 'check-circle' : tone === 'bad' ? 'error' : 'notifications'}

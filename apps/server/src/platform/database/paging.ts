@@ -3,6 +3,7 @@ import { problems } from '@smart-community/core/api/problem';
 import { phrase } from '@smart-community/core/phrase';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { z } from 'zod';
+import { isWrongType, refuseOn } from './store';
 
 const cursorValues = z.array(z.union([z.string().regex(/^[^\0]*$/), z.int()]));
 
@@ -10,11 +11,14 @@ export function cursorAfter(position: unknown[]): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }
 
+const badCursor = (): Error =>
+  problems.invalid('cursor', phrase('Use the `next` of the page before', '请使用上一页返回的 next'));
+
 export function readCursor(cursor: string, length: number): (string | number)[] {
   try {
     return cursorValues.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw problems.invalid('cursor', phrase('Use the `next` of the page before', '请使用上一页返回的 next'));
+    throw badCursor();
   }
 }
 
@@ -37,7 +41,9 @@ export async function fetchPage<DB, TB extends keyof DB, Selected, Item>(
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     paged = paged.where(sql<SqlBool>`(${columns}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`);
   }
-  const rows = (await paged.execute()) as Selected[];
+  const rows = (await paged
+    .execute()
+    .catch(refuseOn(error => Boolean(cursor) && isWrongType(error), badCursor))) as Selected[];
   const last = rows.length > limit ? (rows[limit - 1] as Record<string, unknown>) : null;
   const position = last && by.map(column => last[column.slice(column.indexOf('.') + 1)]);
   return {

@@ -75,6 +75,11 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(String(errorCode(error)));
 }
 
+/** PostgreSQL refuses a value that does not fit its column's type, where SQLite just compares it. */
+export function isWrongType(error: unknown): boolean {
+  return ['22P02', '22003'].includes(String(errorCode(error)));
+}
+
 /** For `.catch()`: turns one kind of database error into a refusal that names its cause. */
 export function refuseOn(
   isKind: (error: unknown) => boolean,

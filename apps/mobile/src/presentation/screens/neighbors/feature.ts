@@ -19,7 +19,7 @@ export const neighbors: AppFeature = {
     ReportedPosts: lazy(() => import('./ReportedPostsPage')),
   },
   tabs: [
-    { screen: 'Neighbors', label: phrase('Neighbors', '邻里'), icon: 'forum', access: 'member', order: 10 },
+    { screen: 'Neighbors', label: phrase('Neighbors', '邻里'), icon: 'forum', access: 'member', order: 30 },
   ],
   manageRows: [
     {

@@ -18,8 +18,8 @@ const linksOf = async who => (await who.call(guardianApi.list)).items;
 const open = (who, id: string) => who.call(doorApi.unlock, { params: { id }, body: {} });
 const ask = (guardian, body) => guardian.call(guardianApi.create, { body: { silenceHours: 6, ...body } });
 
+// First in the file, since a restart sets the stand-in's clock back to the real time.
 test('acceptance check 10: six hours without access alert the guardian once, across restarts', async () => {
-  await world.restart();
   const [guardian, ward] = (await world.estate()).residents;
   await linked(guardian, ward);
   await world.restart();

@@ -28,7 +28,7 @@ export async function createBatchTable(db: AnyDb): Promise<void> {
   await addIndex(db, 'importBatches', ['kind', 'communityId', 'id']);
 }
 
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 125;
 
 export interface BatchKind<Change> {
   name: string;

@@ -2,8 +2,9 @@ import type { SelectQueryBuilder, StringReference } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import { fetchPage } from '../platform/database/paging';
 
-const SLICE_MS = 4;
-const PAGE_ROWS = 1000;
+// An unlock takes about ten turns of the event loop, and waits for one slice at each.
+const SLICE_MS = 1;
+const PAGE_ROWS = 250;
 
 /** Await the returned function in a long loop. It lets waiting requests, unlocks above all, run. */
 export function pacer(): () => Promise<void> | undefined {

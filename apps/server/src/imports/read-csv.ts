@@ -8,7 +8,7 @@ import { pacer } from './pace';
 import { cleanCell, SPARE_ROWS, type Sheet } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|', '，'];
-const SLICE_BYTES = 8 * 1024;
+const SLICE_BYTES = 2 * 1024;
 const HEAD_BYTES = 16 * 1024;
 const MAX_ROW_LENGTH = 64 * 1024;
 

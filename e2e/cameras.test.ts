@@ -1,4 +1,5 @@
 import { cameraApi } from '@smart-community/core/cameras/api';
+import { membershipApi } from '@smart-community/core/people/memberships';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { onSiteGateway } from '../testing/controllers';
 import { noRealVideo, startRtspCamera } from '../testing/video';
@@ -60,12 +61,23 @@ describe.skipIf(noRealVideo)('with MediaMTX and ffmpeg', () => {
     expect(world.logs.join()).not.toContain('w0rd');
   }, 240_000);
 
-  test('the simulated camera moves too', async () => {
+  test('the simulated camera moves, and MediaMTX drops a removed viewer whose page would play on', async () => {
     const { admin, residents } = await world.estate();
-    await admin.call(cameraApi.create, { body: { name: 'Yard', public: true, simulated: true } });
+    const camera = await admin.call(cameraApi.create, {
+      body: { name: 'Yard', public: true, simulated: true },
+    });
     const phone = await openPhone({ as: residents[0] });
     await phone.tap('Surveillance', 'Yard');
     await phone.sees('A simulated camera');
+    await seesMovingFrames(phone.page);
+
+    const { page } = await openPhone({ path: '/health' });
+    await page.addInitScript('RTCPeerConnection.prototype.close = function () { window.kept = this; }');
+    await page.goto(world.url + (await residents[1].call(cameraApi.link, { params: camera })).path);
+    await page.locator('#remote.playing').waitFor();
+    await admin.call(membershipApi.remove, { params: { id: residents[1].membershipId }, body: {} });
+    const transport = () => page.evaluate('window.kept?.getReceivers()[0].transport.state');
+    await expect.poll(transport).toBe('closed');
     await seesMovingFrames(phone.page);
   });
 });

@@ -80,7 +80,9 @@ function connect(name: string, isShown: boolean, isHeard: boolean): RTCPeerConne
   peers.set(name, peer);
   if (!isShown) return peer;
   clearTimeout(waiting);
-  waiting = setTimeout(fail, PICTURE_TIMEOUT);
+  // The caller's page stays, so that the other end's retry finds it there.
+  const giveUp = (): void => (role?.part === 'serve' ? peer.close() : fail());
+  waiting = setTimeout(giveUp, PICTURE_TIMEOUT);
   const stream = new MediaStream();
   peer.ontrack = ({ track }) => {
     stream.addTrack(track);
@@ -95,7 +97,7 @@ function connect(name: string, isShown: boolean, isHeard: boolean): RTCPeerConne
     });
   };
   peer.onconnectionstatechange = () => {
-    if (peer.connectionState === 'failed') fail();
+    if (peer.connectionState === 'failed') giveUp();
     // The other end of a call may have no camera.
     if (peer.connectionState === 'connected' && kind === 'roomId') showPlaying();
   };

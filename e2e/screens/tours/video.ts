@@ -3,15 +3,19 @@ import type { Tour } from '../tour';
 export default (async ({ open, shoot, t }) => {
   const resident = await (await open('resident')).allowCamera();
   await resident.tap(t('Surveillance', '视频监控'));
+  await resident.sees('Sample playground');
   await shoot(resident, 'surveillance');
   await resident.tap('Sample playground');
+  await resident.sees(t('A simulated camera', '这是模拟摄像头'));
   await resident.page.getByRole('progressbar').waitFor({ state: 'detached' });
   await shoot(resident, 'camera');
   await resident.tap(t('Back', '返回'), t('Back', '返回'), t('Intercom', '可视对讲'));
+  await resident.sees(t('Answered by', '已接听'));
   await shoot(resident, 'intercom');
 
   const admin = await open('admin');
   await admin.tap(t('Manage', '管理'), t('Cameras', '摄像头'), t('Add a camera', '添加摄像头'));
+  await admin.sees(t('RTSP address', 'RTSP 地址'));
   await shoot(admin, 'camera-editor');
   await admin.tap(t('Back', '返回'), t('Back', '返回'), t('Door stations', '门口机'), 'Sample door station');
   await shoot(admin, 'door-station-editor');

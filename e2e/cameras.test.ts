@@ -35,7 +35,7 @@ describe.skipIf(noRealVideo)('with MediaMTX and ffmpeg', () => {
       Name: 'North yard',
       'RTSP address': address,
       'User name': username,
-      Password: password,
+      Password: 'mistyped',
     });
     await office.tap('Save');
     await office.sees('Public');
@@ -45,6 +45,12 @@ describe.skipIf(noRealVideo)('with MediaMTX and ffmpeg', () => {
     phone.page.on('response', response => received.push(response.text().catch(() => '')));
     phone.page.on('websocket', socket => socket.on('framereceived', ({ payload }) => received.push(payload)));
     await phone.tap('Surveillance', 'North yard');
+    await phone.sees('Its address or password may be wrong');
+    await office.tap('North yard');
+    await office.fill({ Password: password });
+    await office.tap('Save');
+    await office.missing('Edit the camera');
+    await phone.tap('Try again');
     await seesMovingFrames(phone.page);
     const everything = (await Promise.all(received)).join();
     expect(everything).toContain('a=rtpmap');
@@ -55,7 +61,7 @@ describe.skipIf(noRealVideo)('with MediaMTX and ffmpeg', () => {
     await expect.poll(camera.readers).toBe(0);
 
     await office.tap('North yard', 'Residents may watch', 'Save');
-    await office.sees('Public');
+    await office.missing('Edit the camera');
     await phone.tap('Try again');
     await seesMovingFrames(phone.page);
     expect(world.logs.join()).not.toContain('w0rd');

@@ -5,6 +5,8 @@ import { Duplex } from 'node:stream';
 
 const PATTERN = [
   '-loglevel quiet -re -f lavfi -i testsrc2=size=640x360:rate=15',
+  // An hour at most, in case the gateway is killed and leaves it running.
+  '-t 3600',
   '-c:v libx264 -preset ultrafast -tune zerolatency -pix_fmt yuv420p -g 5 -threads 1',
   '-f rtp -payload_type 96 -rtpflags skip_rtcp -pkt_size 1200',
 ].flatMap(line => line.split(' '));

@@ -5,7 +5,7 @@ import { STREAM_LINK_LIFETIME } from '@smart-community/core/streams/api';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { connect, createServer as createDevice } from 'node:net';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { onSiteGateway } from '../../../../testing/controllers';
 import { useWorld } from '../../../../testing/use-world';
 import { joinStream } from '../../../../testing/video';
@@ -153,6 +153,15 @@ test('the camera’s bytes cross its gateway intact both ways, and an unreachabl
   const again = await watch(admin, camera);
   connect(Number(again.source.port), '127.0.0.1').on('error', () => {});
   await expect.poll(() => again.named('fault')[0]?.en).toBe('The gateway cannot reach the camera');
+});
+
+test('without ffmpeg, a simulated camera says what to install', async () => {
+  const { admin } = await world.estate();
+  const page = await watch(admin, await addSimulated(admin, 'Yard', true));
+  vi.stubEnv('PATH', '/nowhere');
+  onTestFinished(() => void vi.unstubAllEnvs());
+  connect(Number(page.source.port), '127.0.0.1').on('error', () => {});
+  await expect.poll(() => page.named('fault')[0]?.en).toContain('needs ffmpeg');
 });
 
 test('a camera whose gateway is away says so', async () => {

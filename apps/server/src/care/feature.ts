@@ -13,7 +13,7 @@ import { findSilences } from './watches';
 export const care: Feature = {
   migrations: { '0302-care': createCareTables },
   tables: {
-    guardianLinks: { by: 'guardianId', onDeletion: 'erase' },
+    guardianLinks: { by: 'guardianId', alsoBy: 'wardId', onDeletion: 'erase' },
     careSubjects: { by: 'userId', onDeletion: 'erase' },
     careDevices: 'none',
     careWatches: { by: 'personId', onDeletion: 'erase' },

@@ -36,6 +36,13 @@ test('acceptance check 10: six hours without access alert the guardian once, acr
   expect(await alertsOf(ward)).toEqual([]);
 });
 
+test('a ward’s export of their data says who watches over them', async () => {
+  const [guardian, ward] = (await world.estate()).residents;
+  await linked(guardian, ward);
+  const { tables } = await (await ward.fetch(profileApi.exportData)).json();
+  expect(tables.guardianLinks).toMatchObject([{ guardianId: guardian.userId, wardId: ward.userId }]);
+});
+
 test('any attempt restarts the silence, and each new silence gets its own alert', async () => {
   const {
     residents: [guardian, ward],

@@ -5,7 +5,7 @@ import { phrase } from '@smart-community/core/phrase';
 import { vouchCovers } from '../accounts/authenticate';
 import { audit } from '../audit/record';
 import { notify, notifyHousehold } from '../inbox/notify';
-import { addMember } from '../people/lifecycle';
+import { addMember, settleApplications } from '../people/lifecycle';
 import { getMember, placeOf, presentMembership, type MemberRow } from '../people/members';
 import type { Person } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
@@ -89,13 +89,7 @@ export function addAnswerRoutes(server: Server): void {
       const { communityId, unitId, title, endsAt, name } = invitation;
       const { userId } = caller;
       await tx.updateTable('users').set({ name }).where('id', '=', userId).where('name', '=', '').execute();
-      // The invitation settles an application to the same home.
-      await tx
-        .updateTable('memberships')
-        .set({ status: 'removed', decidedAt: tx.now, endsAt: tx.now })
-        .where(where => where.and({ communityId, userId, unitId }))
-        .where('status', 'in', ['pending', 'rejected'])
-        .execute();
+      await settleApplications(tx, { communityId, userId, unitId });
       const role = title ? 'staff' : 'family';
       const { id } = await addMember(server, tx, { communityId, userId, unitId, role, title, endsAt });
       const member = await getMember(tx, communityId, id);

@@ -1,3 +1,4 @@
+import { escapeHtml } from '@smart-community/core/rich-text/escape';
 import { problems } from '@smart-community/core/api/problem';
 import { posterApi } from '@smart-community/core/joining/api';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
@@ -23,7 +24,6 @@ const steps = [
   ),
 ];
 
-const html = (text: string): string => text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
 const inBoth = ({ en, zh }: Phrase): string => `${zh}<span lang="en">${en}</span>`;
 
 /** The link only names the community, so a photo of the poster admits nobody. */
@@ -46,9 +46,9 @@ export function addPosterRoutes(server: Server): void {
     const { default: qr } = await import('qrcode');
     const content = [
       '<!doctype html><html lang="zh"><meta charset="utf-8"><meta name="viewport" content="width=device-width">',
-      `<title>${html(name)}</title><style>${STYLE}</style><h1>${html(name)}</h1><h2>${inBoth(heading)}</h2>`,
+      `<title>${escapeHtml(name)}</title><style>${STYLE}</style><h1>${escapeHtml(name)}</h1><h2>${inBoth(heading)}</h2>`,
       await qr.toString(linkTo(communityId), { type: 'svg', errorCorrectionLevel: 'Q' }),
-      `<code>${html(linkTo(communityId))}</code>`,
+      `<code>${escapeHtml(linkTo(communityId))}</code>`,
       `<ol>${steps.map(step => `<li>${inBoth(step)}</li>`).join('')}</ol>`,
     ].join('\n');
     return {

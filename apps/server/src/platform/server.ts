@@ -62,6 +62,8 @@ export type PersonalData<Table extends keyof Tables> =
   | {
       /** The column that holds the person's user id. */
       by: keyof Row<Table> & string;
+      /** A second person whom a row is about, and whose export has it too. */
+      alsoBy?: keyof Row<Table> & string;
       /** `keep` leaves rows that the estate needs, pointing at the anonymised user. */
       onDeletion: 'erase' | 'keep';
       /** Left out of the export. */

@@ -28,11 +28,11 @@ export function addExportRoute({ router, store, limiter, clock }: Server): void 
     const isInReach = ({ communityId }: Record<string, unknown>): boolean =>
       !caller.vouchedBy || !communityId || communityId === caller.vouchedBy;
     const tables: Record<string, unknown[]> = {};
-    for (const { name, by, secret = [] } of await personalTables()) {
+    for (const { name, by, alsoBy = by, secret = [] } of await personalTables()) {
       const rows = await untyped(store.read)
         .selectFrom(name)
         .selectAll()
-        .where(by, '=', caller.userId)
+        .where(where => where(by, '=', caller.userId).or(alsoBy, '=', caller.userId))
         .execute();
       tables[name] = rows.filter(isInReach).map(row => readable(row, secret));
       await nextTurn();

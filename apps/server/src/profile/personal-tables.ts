@@ -4,6 +4,7 @@ import type { Db } from '../platform/database/store';
 export interface PersonalTable {
   name: string;
   by: string;
+  alsoBy?: string;
   onDeletion: 'erase' | 'keep';
   secret?: string[];
 }

@@ -71,8 +71,8 @@ export const gatewayProblems = {
   hasDoors: problem(
     409,
     'gateway_has_doors',
-    'Move or delete this gateway’s doors first',
-    '请先移走或删除该网关下的门',
+    'Move or delete this gateway’s doors and devices first',
+    '请先移走或删除该网关下的门和设备',
   ),
   builtIn: problem(409, 'gateway_built_in', 'The simulated gateway needs no pairing', '模拟网关无需配对'),
 };

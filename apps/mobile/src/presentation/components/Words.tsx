@@ -42,7 +42,7 @@ export function Words({
       numberOfLines={lines}
       style={[
         useType(size),
-        { color, fontWeight: weights[weight], flexShrink: 1 },
+        { color, fontWeight: weights[weight], flexShrink: 1, maxWidth: '100%' },
         center && centered,
         style,
       ]}

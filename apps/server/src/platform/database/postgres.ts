@@ -6,9 +6,15 @@ import { runEffects, type Store, type StoreHost, type Tables } from './store';
 export type PostgresStore = Store & { socketAdapter(): ReturnType<typeof createAdapter> };
 
 /** The adapter keeps one connection to listen on, and never gives a dead one back to the pool. */
-function lendingTo(pool: pg.Pool): pg.Pool {
+function lendingTo(pool: pg.Pool, lent: Set<pg.PoolClient>): pg.Pool {
   async function connect(): Promise<pg.PoolClient> {
-    const client = await pool.connect();
+    const client = pool.ending ? null : await pool.connect();
+    if (!client || pool.ending) {
+      client?.release(true);
+      // A rejection would have the adapter try again for ever.
+      return new Promise(() => {});
+    }
+    lent.add(client);
     return client.once('end', () => client.release(true));
   }
   return { connect, query: pool.query.bind(pool) } as pg.Pool;
@@ -23,10 +29,12 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
   pool.on('error', host.onError);
   // A connection lost while checked out fails its query, and without a listener the process too.
   pool.on('connect', client => client.on('error', () => {}));
+  const lent = new Set<pg.PoolClient>();
+  pool.on('release', (_error, client) => lent.delete(client));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return {
     engine: 'postgres',
-    socketAdapter: () => createAdapter(lendingTo(pool), { errorHandler: host.onError }),
+    socketAdapter: () => createAdapter(lendingTo(pool, lent), { errorHandler: host.onError }),
     read: db,
     schema: db,
     async write(work) {
@@ -38,6 +46,10 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
       runEffects(effects, host);
       return result;
     },
-    close: () => db.destroy(),
+    close() {
+      // An adapter that was closed before it began to listen still holds its connection.
+      for (const client of lent) client.removeAllListeners('end').release(true);
+      return db.destroy();
+    },
   };
 }

@@ -59,7 +59,7 @@ export function CallScreen({ current, onAnswered, onHungUp }: CallScreenProps): 
 
   const screen = (
     <View
-      aria-modal
+      aria-modal={Platform.OS === 'ios' || undefined}
       style={[StyleSheet.absoluteFill, { backgroundColor: page, paddingTop: top, paddingBottom: bottom }]}
     >
       <View style={[column, styles.content]}>

@@ -62,7 +62,7 @@ export const elevatorApi = {
 export const elevatorProblems = {
   silent: problem(504, 'no_response', 'Elevator did not respond', '电梯无响应'),
   refused: problem(
-    502,
+    424,
     'device_refused',
     'The elevator’s controller refused the call',
     '电梯控制器拒绝了本次呼叫',

@@ -48,8 +48,8 @@ export default function DeleteAccountPage(): ReactElement {
           tone="bad"
           title={phrase('Erased', '将被删除')}
           detail={phrase(
-            'Your name, number and e-mail, memberships, passes, photos and messages.',
-            '您的姓名、手机号和邮箱、成员身份、通行证、照片和消息。',
+            'Your name, number and e-mail, memberships, passes, posts, vehicles, requests, bookings, chats, photos and messages.',
+            '您的姓名、手机号和邮箱、成员身份、通行证、动态、车辆、工单、预约、聊天、照片和消息。',
           )}
         />
         <Row
@@ -57,8 +57,8 @@ export default function DeleteAccountPage(): ReactElement {
           tone="neutral"
           title={phrase('Kept by the estate', '由小区保留')}
           detail={phrase(
-            'The door log, without your name, until it expires. The office’s record of its own actions, which may name you.',
-            '去除姓名的通行记录（到期后删除），以及物业的操作记录（可能含有您的姓名）。',
+            'The door log, without your name, until it expires. Bills and unreturned loans, without your name. The office’s record of its own actions, which may name you.',
+            '去除姓名的通行记录（到期后删除）、账单和未归还的借用记录，以及物业的操作记录（可能含有您的姓名）。',
           )}
         />
       </RowGroup>

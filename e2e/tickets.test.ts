@@ -24,7 +24,7 @@ test('acceptance check 6: a repair with 2 photos turns to assigned on the reside
   await phone.sees('Progress');
 
   await office.tap('The tap drips');
-  for (const name of ['Photo 1', 'Photo 2'])
+  for (const name of ['Photo 1 of 2', 'Photo 2 of 2'])
     await office.control(name).locator('img').waitFor({ state: 'attached' });
   await office.tap('Assign', 'Test maintenance');
   await phone.sees(/^Assigned$/);

@@ -1,11 +1,13 @@
 import { metresBetween } from '@smart-community/core/nearby/geo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { coldStart, realFetch, signInAs, standIn } from '../../../../testing/app';
+import { findPosition } from '../../../infrastructure/position';
+import { PlaceMap } from './PlaceMap';
 
 const centre = { lat: 31.2304, lng: 121.4737 };
 
-async function openGuide(system: 'ios' | 'android') {
+async function openGuide() {
   const { admin, residents } = await standIn('/stand-in/scenario', {});
   await realFetch(`${process.env.STAND_IN_URL}/community`, {
     method: 'PUT',
@@ -14,22 +16,13 @@ async function openGuide(system: 'ios' | 'android') {
   });
   await signInAs(residents[0]);
   coldStart();
-  const tile = await screen.findByLabelText('Nearby Guide');
-  jest.replaceProperty(Platform, 'OS', system);
-  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
-  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
-  fireEvent.press(tile);
+  fireEvent.press(await screen.findByLabelText('Nearby Guide'));
   await screen.findByLabelText('Map centered on Test Gardens');
-  return screen.UNSAFE_queryByType('MapView');
+  return screen.UNSAFE_getByType('MapView');
 }
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  delete NativeModules.MapSupport;
-});
-
 test('acceptance check 11: refused location, an iPhone’s map centers on the community, in GCJ-02', async () => {
-  const { latitude, longitude } = (await openGuide('ios')).props.initialRegion;
+  const { latitude, longitude } = (await openGuide()).props.initialRegion;
   expect(metresBetween(centre, { lat: latitude, lng: longitude })).toBeCloseTo(481, -1);
   expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude, longitude });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
@@ -37,12 +30,26 @@ test('acceptance check 11: refused location, an iPhone’s map centers on the co
   expect(openSettings).toHaveBeenCalled();
 });
 
-test.each([
-  ['has no MapSupport module', undefined, false],
-  ['has no key or Play services', { canShowMap: () => false }, false],
-  ['has both', { canShowMap: () => true }, true],
-])('an Android phone that %s mounts the map only if it can', async (_, support, isMounted) => {
-  NativeModules.MapSupport = support;
-  expect((await openGuide('android')) !== null).toBe(isMounted);
-  expect(screen.queryByText('↑ North') === null).toBe(isMounted);
+describe('on Android', () => {
+  let system;
+  beforeEach(() => void (system = jest.replaceProperty(Platform, 'OS', 'android')));
+  afterEach(() => system.restore());
+
+  test.each([
+    ['no MapSupport module', undefined, false],
+    ['no key or Play services', { canShowMap: () => false }, false],
+    ['both', { canShowMap: () => true }, true],
+  ])('a phone with %s mounts the map only if it can', (_, support, isMounted) => {
+    NativeModules.MapSupport = support;
+    render(<PlaceMap label="Map" centre={centre} reach={500} datum="gcj02" pins={[]} />);
+    expect(screen.UNSAFE_queryByType('MapView') !== null).toBe(isMounted);
+    expect(screen.queryByText('↑ North') === null).toBe(isMounted);
+  });
+
+  test('a refusal is not asked about again on returning to the app', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    const ask = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
+    for (const mayAsk of [true, false]) expect(await findPosition({ mayAsk })).toEqual({ failure: 'denied' });
+    expect(ask).toHaveBeenCalledTimes(1);
+  });
 });

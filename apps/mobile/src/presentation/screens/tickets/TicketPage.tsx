@@ -6,7 +6,7 @@ import { ticketLabel } from '@smart-community/core/tickets/wording';
 import type { ReactElement } from 'react';
 import { Cluster, Panel, Stack } from '../../components/Layout';
 import { Page } from '../../components/Page';
-import { PhotoThumbnails } from '../../components/PhotoThumbnails';
+import { PhotoWall } from '../../components/PhotoWall';
 import { Loaded } from '../../components/States';
 import { Tag } from '../../components/Tag';
 import { Words } from '../../components/Words';
@@ -37,7 +37,7 @@ function TicketDetails({ ticket }: { ticket: Ticket }): ReactElement {
             {ticket.text}
           </Words>
         </Stack>
-        <PhotoThumbnails urls={ticket.photos} />
+        <PhotoWall urls={ticket.photos} />
         {ticket.rating !== null && <GivenRating rating={ticket.rating} />}
       </Panel>
       <WorkButtons ticket={ticket} allows={allows} />

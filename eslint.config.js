@@ -18,7 +18,7 @@ const noNode = { regex: '^node:', message: 'This code also runs on phones.' };
 const noReact = { regex: '^(@?react|zustand|@tanstack)', message: 'Rules stay free of the user interface.' };
 const nativeModules = {
   regex:
-    '^(react-native-(keychain|ble-plx|image-picker|notify-kit|quick-crypto|share|camera-kit)|@react-native-(async-storage|community|clipboard|documents)/)',
+    '^(react-native-(keychain|ble-plx|image-picker|notify-kit|quick-crypto|share|camera-kit|maps|webview)|@react-native-(async-storage|community|clipboard|documents)/)',
   message: 'Native modules are reached through infrastructure/.',
 };
 const inApp = [workspaces('server', 'gateway'), noNode];

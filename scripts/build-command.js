@@ -8,12 +8,13 @@ for (const name of existsSync('dist') ? readdirSync('dist') : []) {
   if (name !== 'web') rmSync(`dist/${name}`, { recursive: true });
 }
 
-await build({
+const { metafile } = await build({
   entryPoints: { cli: 'cli/main.ts' },
   outdir: 'dist',
   bundle: true,
-  // One file: with code splitting, import() of a CommonJS package loses its named exports.
-  splitting: false,
+  // A start then parses only what it needs.
+  splitting: true,
+  metafile: true,
   platform: 'node',
   target: 'node20.19',
   format: 'esm',
@@ -24,6 +25,16 @@ await build({
   },
   logLevel: 'warning',
 });
+
+// Once split off, a CommonJS package has only its default export. Tests run from source, and would not notice.
+for (const [file, { imports }] of Object.entries(metafile.inputs)) {
+  for (const { kind, path, original } of imports) {
+    if (kind !== 'dynamic-import' || metafile.inputs[path]?.format !== 'cjs') continue;
+    const lines = readFileSync(file, 'utf8').split('\n');
+    if (lines.some(line => line.includes(`import('${original}')`) && !line.includes('default')))
+      throw new Error(`${file} must use the default export of import('${original}')`);
+  }
+}
 
 // The stream and door-station pages, which run in phones' web views and on old tablets.
 await build({

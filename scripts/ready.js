@@ -44,7 +44,7 @@ whenChanged(
 );
 whenChanged(
   'dist/.built',
-  [...shared, 'apps/server/src', 'apps/gateway/src', 'cli', 'scripts/build-command.js'],
+  [...shared, 'apps/server/src', 'apps/server/pages', 'apps/gateway/src', 'cli', 'scripts/build-command.js'],
   'Building the server',
   'node scripts/build-command.js',
 );

@@ -44,6 +44,8 @@ export interface Tap {
   requestId?: string | undefined;
   tappedAt?: number | undefined;
   method?: AccessMethod;
+  /** Refuses it whatever the caller's rights, and logs that. */
+  refusal?: AccessReason | undefined;
 }
 
 /** Decides, stores and sends one attempt. Resolves only on the controller's acknowledgement. */
@@ -56,7 +58,9 @@ export async function unlockDoor(server: Server, caller: Caller, door: DoorToOpe
   // Refused taps do not count against the door, or strangers could use its allowance up.
   if (decision.allowed) limiter.spend(UNLOCKS_PER_DOOR, door.id);
 
-  const refusal = decision.allowed ? (deadline === null ? 'stale_tap' : null) : decision.reason;
+  const refusal = decision.allowed
+    ? (tap.refusal ?? (deadline === null ? 'stale_tap' : null))
+    : decision.reason;
   const actsAsStaff = caller.title !== null && !(decision.allowed && decision.as === 'member');
   const event: EventRow = {
     id: tap.requestId ? idOfRequest(caller.userId, tap.requestId) : randomUUID(),

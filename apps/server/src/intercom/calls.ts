@@ -95,10 +95,12 @@ export function addCallRoutes(server: Server): void {
 
   router.add(callApi.open, async ({ caller, params, body }) => {
     const call = await getCall(store.read, caller, params.id);
-    requirePart(call, caller, clock.now());
+    const now = clock.now();
+    if (statusAt(call, now) === 'answered') requirePart(call, caller, now);
     const door = call.doorId && (await findDoorToOpen(store.read, call.doorId));
     if (!door) throw callProblems.noDoor();
-    await unlockDoor(server, caller, door, { ...body, method: 'intercom' });
+    const refusal = partIn(call, caller, now) ? undefined : 'call_over';
+    await unlockDoor(server, caller, door, { ...body, method: 'intercom', refusal });
     await store.write(tx =>
       tx.updateTable('intercomCalls').set({ doorOpened: 1 }).where('id', '=', call.id).execute(),
     );

@@ -100,6 +100,9 @@ test('field case 19: a call is missed at 45 s, across a restart, and a late answ
   for (const route of [callApi.open, callApi.answer, callApi.link])
     await expect(resident.call(route, { params: call, body: {} })).rejects.toThrow('call_over');
   expect(world.pulses(gateId)).toBe(0);
+  expect((await resident.call(doorApi.events)).items).toMatchObject([
+    { method: 'intercom', result: 'denied', reason: 'call_over' },
+  ]);
   const [{ status, startedAt, endsAt }] = await historyOf(resident);
   expect([status, Date.parse(endsAt) - Date.parse(startedAt)]).toEqual(['missed', RING_TIMEOUT]);
   await world.advance(MINUTE);

@@ -7,6 +7,8 @@ export interface PhotoAudience {
   access: Access;
   /** A household that sees it whatever `access` says. */
   occupancyId?: string;
+  /** Someone who sees it for as long as they are on the staff. */
+  workerId?: string;
 }
 
 /** Shows the owner's uploads to an audience. A photo keeps the one audience that it first got. */

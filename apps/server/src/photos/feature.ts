@@ -37,10 +37,11 @@ function maySee(person: Person, photo: Pick<Row<'photos'>, 'userId' | 'community
   if (person.vouchedBy && photo.communityId && photo.communityId !== person.vouchedBy) return false;
   if (photo.userId === person.userId) return true;
   if (!photo.audience) return false;
-  const { access, occupancyId } = JSON.parse(photo.audience) as PhotoAudience;
+  const { access, occupancyId, workerId } = JSON.parse(photo.audience) as PhotoAudience;
   const there = person.memberships.filter(({ communityId }) => communityId === photo.communityId);
   return (
-    hasAccess(standingOf(there), access) || there.some(({ home }) => home && home.occupancyId === occupancyId)
+    hasAccess(standingOf(there), workerId === person.userId ? 'staff' : access) ||
+    there.some(({ home }) => home && home.occupancyId === occupancyId)
   );
 }
 

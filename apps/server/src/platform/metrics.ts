@@ -22,7 +22,7 @@ export const metrics: Feature = {
   async start(server) {
     const port = server.options.settings.METRICS_PORT;
     if (!port) return;
-    const { Registry, Histogram, Gauge, collectDefaultMetrics } = await import('prom-client');
+    const { Registry, Histogram, Gauge, collectDefaultMetrics } = (await import('prom-client')).default;
     const register = new Registry();
     const registers = [register];
     collectDefaultMetrics({ register });

@@ -41,13 +41,11 @@ async function holdWorker(tx: Tx, communityId: string, userId: string): Promise<
   return worker.executeTakeFirstOrThrow(ticketProblems.notAWorker);
 }
 
-/** Photos are shown by permission, so a complaint's open to a worker's only while a worker has it. */
-async function showPhotosTo(tx: Tx, ticket: TicketRow, { title }: Worker): Promise<void> {
+/** A complaint's photos are for managers, and for whoever has the job now. */
+async function showPhotosTo(tx: Tx, ticket: TicketRow, workerId: string): Promise<void> {
   const photoIds = photoIdsOf(ticket);
   if (ticket.desk !== 'feedback' || photoIds.length === 0) return;
-  const audience: PhotoAudience = {
-    access: may(title, 'tickets.manage') ? 'tickets.manage' : 'tickets.work',
-  };
+  const audience: PhotoAudience = { access: 'tickets.manage', workerId };
   await tx
     .updateTable('photos')
     .set({ audience: JSON.stringify(audience) })
@@ -112,9 +110,9 @@ export function addDispatchRoutes(server: Server): void {
 
   router.add(ticketApi.assign, ({ caller, params, body: { assigneeId } }) =>
     store.write(async tx => {
-      const worker = await holdWorker(tx, caller.communityId, assigneeId);
+      await holdWorker(tx, caller.communityId, assigneeId);
       const ticket = await claimTicket(tx, caller, params.id, 'assign');
-      await showPhotosTo(tx, ticket, worker);
+      await showPhotosTo(tx, ticket, assigneeId);
       const title = phrase('You have a new job', '您有新的派单');
       await tellPeople(server, tx, ticket, { to: [assigneeId], except: caller.userId, title });
       return advance(tx, caller, ticket, { status: 'assigned', userId: assigneeId, assigneeId });

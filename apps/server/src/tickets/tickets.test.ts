@@ -129,7 +129,7 @@ test('a complaint is seen only by its sender, managers and whoever it is assigne
   expect(await reach(worker)).toEqual([200, 200]);
   expect(await board(worker, { desk: 'feedback' })).toEqual([params.id]);
   expect(await board(guard, { desk: 'feedback' })).toEqual([]);
-  expect(await statusOf(guard, ticketApi.get, { params })).toBe(404);
+  expect(await reach(guard)).toEqual([404, 404]);
 
   await assign(params, await world.staff(estate, 'manager'));
   expect(await reach(worker)).toEqual([404, 404]);

@@ -5,6 +5,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 const STORAGE_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
 const STORAGE_AWAY = /^(SQLITE_(IOERR|BUSY|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|57P0|08\d|53300|55000)/;
 
+/** A flood that waits for its answers then slows itself down, and leaves the server's time to the doors. */
+const FLOOD_PAUSE = 100;
+
 function sizeLabel(bytes: number): string {
   return bytes >= 2 ** 20 ? `${Math.round(bytes / 2 ** 20)} MB` : `${Math.round(bytes / 1024)} KB`;
 }
@@ -63,8 +66,12 @@ export function sendError(error: FastifyError | Problem, request: FastifyRequest
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   }
   if (details.retryAfter) reply.header('retry-after', details.retryAfter);
-  void reply
-    .status(status)
-    .type('application/json')
-    .send({ code, message: words[languageOf(request.headers['accept-language'])], ...details });
+  const message = words[languageOf(request.headers['accept-language'])];
+  const send = (): void =>
+    void reply
+      .status(status)
+      .type('application/json')
+      .send({ code, message, ...details });
+  if (status === 429) setTimeout(send, FLOOD_PAUSE);
+  else send();
 }

@@ -29,13 +29,13 @@ export default function CommunityDetailsPage(): ReactElement {
         <TextField
           form={form}
           name="lat"
-          label={phrase('Latitude (optional)', '纬度（选填）')}
+          label={phrase('Latitude by GPS (optional)', 'GPS 纬度（选填）')}
           keyboardType="numbers-and-punctuation"
         />
         <TextField
           form={form}
           name="lng"
-          label={phrase('Longitude (optional)', '经度（选填）')}
+          label={phrase('Longitude by GPS (optional)', 'GPS 经度（选填）')}
           keyboardType="numbers-and-punctuation"
         />
       </Panel>

@@ -34,6 +34,24 @@ test('field case 18: two fees for one month, imported twice, are exactly two bil
   expect((await residents[0].call(inboxApi.list)).items).toHaveLength(1);
 });
 
+test('totals are left out wherever the word stands, and an amount may have an exponent', async () => {
+  const { admin } = await world.estate();
+  const upload = Buffer.from(
+    [
+      '序号,楼栋,房号,账期,项目,金额,备注',
+      '1,1,1,2031-03,水费,1.999E+01,合计：两项',
+      '2,,,,物业费,8.95e1,Sum',
+      '3,,,,小计,109.49,',
+      '4,1,1,2031-03,Total,109.49,',
+      '5,合 计：,,,,109.49,',
+    ].join('\n'),
+  );
+  expect(await send(admin, upload)).toMatchObject({ created: 2, errors: [] });
+  expect((await list(admin)).map(({ amountCents }) => amountCents)).toEqual([1999, 8950]);
+  for (const amount of ['1.9995E+01', '1.38001E+10', '1E+999'])
+    expect((await send(admin, csv(`1,1,2031-04,Fee,${amount},`))).errors).toHaveLength(1);
+});
+
 test('an import corrects unpaid bills, never changes a paid or claimed one, and leaves a voided one void', async () => {
   const { admin, residents } = await world.estate();
   const rows = (...amounts: number[]) =>

@@ -34,7 +34,13 @@ export interface ReadFile<Item> {
   ignored: string[];
 }
 
-const TOTAL = /^((grand |sub-?)?totals?|sum|[合总小共]\s*计)\s*([:：].*)?$/i;
+const STARTS_AS_TOTAL = /^((grand |sub-?)?totals?|sum|[合总小共]\s*计)\s*([:：].*)?$/i;
+/** Stricter, since further along a row Sum may be a surname, and "合计：3人" a remark. */
+const IS_TOTAL = /^((grand |sub-?)?totals?|[合总小共]\s*计)\s*[:：]?$/i;
+
+function isTotalRow(row: string[]): boolean {
+  return STARTS_AS_TOTAL.test(row.find(Boolean) ?? '') || row.some(cell => IS_TOTAL.test(cell));
+}
 
 async function readSheets(bytes: Buffer, maxRows: number, headings: Headings<string>): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
@@ -78,7 +84,7 @@ function* dataRows<Key extends string>(
     const cells = pick(row);
     // A printed list repeats its headings on every page.
     const isEmpty = keys.every(key => cells[key] === '' || cells[key] === headings[key]);
-    if (isEmpty || TOTAL.test(row.find(Boolean) ?? '')) continue;
+    if (isEmpty || isTotalRow(row)) continue;
     for (const key of fillingDown) {
       if (cells[key] !== '') break;
       cells[key] = above[key];

@@ -9,8 +9,10 @@ const GROUPED = {
   comma: /^(\d+|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/,
 };
 
+const WITH_EXPONENT = /^[-+]?\d([.,]\d+)?e[-+]?\d\d?$/i;
+
 /**
- * Reads 1,200.50, 1.200,50 and 1 200,5 alike, with or without a unit or currency sign.
+ * Reads 1,200.50, 1.200,50, 1 200,5 and 1.2005E+03 alike, with or without a unit or currency sign.
  * `1,200` is refused only where the file may come from a place that writes decimal commas.
  */
 export function readNumber(cell: string, mayUseDecimalComma = false): Reading<number> {
@@ -18,6 +20,7 @@ export function readNumber(cell: string, mayUseDecimalComma = false): Reading<nu
     .normalize('NFKC')
     .replace(/^(¥|CNY|RMB)\s*|\s*(m2|sqm|平方米|平米|平方|平|元)$/gi, '')
     .replace(/[\s'’](?=\d{3}(\D|$))/g, '');
+  if (WITH_EXPONENT.test(bare)) return { value: Number(bare.replace(',', '.')) };
   const [, sign = '', digits = ''] = /^([-+]?)(.*)$/.exec(bare) ?? [];
   const withPoint = digits && GROUPED.point.test(digits) ? Number(sign + digits.replace(/,/g, '')) : null;
   const withComma = GROUPED.comma.test(digits)

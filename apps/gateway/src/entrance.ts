@@ -11,8 +11,9 @@ import { passRefusal, rightsAt, type RosterPass } from '@smart-community/core/do
 import type { LocalEntry } from '@smart-community/core/gateways/protocol';
 import { idOfRequest } from '@smart-community/core/ids';
 import { DAY, MINUTE } from '@smart-community/core/time';
-import { hash, randomUUID, verify } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Gateway } from './gateway';
+import { isSignedBy } from './signatures';
 
 const DEFAULT_LIFETIME = 14 * DAY;
 /** Per door. Past this many wrong PINs its keypad takes none, until the window ends. */
@@ -104,9 +105,7 @@ export class Entrance {
   }
 
   private judgeMyCode(doorId: string, rule: DoorRule, code: MyCode, now: number): Verdict {
-    const isSigned = (x: string): boolean =>
-      verify(null, code.signed, { key: { kty: 'OKP', crv: 'Ed25519', x }, format: 'jwk' }, code.signature);
-    const verdict = this.judgeKey(rule, code.keyId, isSigned, now);
+    const verdict = this.judgeKey(rule, code.keyId, x => isSignedBy(x, code), now);
     if (verdict.userId !== code.userId) return unknown;
     if (!isMyCodeCurrent(code, now)) return { ...verdict, refusal: 'expired' };
     return { ...verdict, attemptId: idOfRequest(code.userId, requestIdOfMyCode(code, doorId)) };

@@ -1,7 +1,7 @@
 import type { RadioReport } from '@smart-community/core/bluetooth/api';
 import { HEARTBEAT_INTERVAL, type GatewayDoor } from '@smart-community/core/gateways/protocol';
-import { verify } from 'node:crypto';
 import type { Extension } from '../extensions';
+import { isSignedBy } from '../signatures';
 import { Conversation, type DoorSide } from './door-side';
 import { Peripheral, type Offer } from './peripheral';
 import { signingKeyOf } from './signing-key';
@@ -39,8 +39,7 @@ export const bluetooth: Extension = gateway => {
       admit: ({ keyId, requestId, signed, signature }, timeLeft) =>
         gateway.entrance.admitByKey({
           ...{ doorId, keyId, requestId, timeLeft },
-          verify: x =>
-            verify(null, signed, { key: { kty: 'OKP', crv: 'Ed25519', x }, format: 'jwk' }, signature),
+          verify: x => isSignedBy(x, { signed, signature }),
         }),
     };
     return {

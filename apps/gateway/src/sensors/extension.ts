@@ -1,3 +1,4 @@
+import { groupBy } from '@smart-community/core/group-by';
 import { hash } from 'node:crypto';
 import type { Extension } from '../extensions';
 import { BrokerListener, type MqttSensor } from './broker-listener';
@@ -15,9 +16,8 @@ export const sensors: Extension = gateway => {
     `sensors${hash('sha256', JSON.stringify([options.identity.key, address, user, password])).slice(0, 16)}`;
 
   async function followBrokers(): Promise<void> {
-    const wanted = new Map<string, MqttSensor[]>();
-    for (const sensor of intake.all().filter((each): each is MqttSensor => isRunning && each.mqtt !== null))
-      wanted.set(clientIdOf(sensor), [...(wanted.get(clientIdOf(sensor)) ?? []), sensor]);
+    const onBrokers = intake.all().filter((each): each is MqttSensor => isRunning && each.mqtt !== null);
+    const wanted = groupBy(onBrokers, clientIdOf);
     const changes: Promise<void>[] = [];
     for (const [clientId, listener] of listeners) {
       if (wanted.has(clientId)) continue;

@@ -1,6 +1,6 @@
 import { auditApi } from '@smart-community/core/audit/api';
 import { instantAt, toIso } from '@smart-community/core/time';
-import { timeZoneOf } from '../people/terms';
+import { timeZoneOf } from '../communities/queries';
 import { anyContains, fetchPage } from '../platform/database/paging';
 import type { Server } from '../platform/server';
 

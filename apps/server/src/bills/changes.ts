@@ -8,16 +8,15 @@ import {
   type Bill,
   type BillStatus,
 } from '@smart-community/core/bills/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { unitLabel } from '@smart-community/core/people/units';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { notify, notifyStaff } from '../inbox/notify';
 import { getUnit } from '../people/units';
 import type { Caller } from '../platform/caller';
 import { isUniqueViolation, refuseOn, takeTurn, type Row, type Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { announceBill, findDebtors, payersOf } from './debtors';
 import { getBill, presentBill, type BillRow } from './queries';
 import { reaches, reachOf } from './reach';
@@ -105,29 +104,19 @@ export function addBillChanges(server: Server): void {
 
   router.add(billApi.create, ({ caller, body: { requestId, ...facts } }) =>
     store.write(async tx => {
-      const { communityId, userId } = caller;
-      const id = requestId ? idOfRequest(userId, requestId) : newId();
+      const { communityId } = caller;
+      const id = idOfNew('bill', caller, requestId);
       await getUnit(tx, communityId, facts.unitId);
       await takeTurn(tx, 'units', facts.unitId);
-      if (await tx.selectFrom('bills').select('id').where('id', '=', id).executeTakeFirst()) {
-        const bill = await getBill(tx, communityId, id);
-        await audit(
-          tx,
-          caller,
-          joinPhrases(
-            [phrase('Sent a bill again, which changed nothing', '重复提交了账单，未作更改'), describe(bill)],
-            ': ',
-          ),
-        );
-        return presentBill(bill);
-      }
       const occupancyId = (await findDebtors(tx, communityId, [facts.unitId]))(facts.unitId, facts.period);
-      await tx
-        .insertInto('bills')
-        .values({ ...facts, id, communityId, occupancyId, itemKey: itemKey(facts.item), createdAt: tx.now })
-        .execute()
-        .catch(refuseOn(isUniqueViolation, billProblems.exists));
-      return record(tx, caller, 'create', await getBill(tx, communityId, id));
+      const isNew = await insertOnce(tx, caller, 'bills', {
+        ...facts,
+        id,
+        occupancyId,
+        itemKey: itemKey(facts.item),
+      }).catch(refuseOn(isUniqueViolation, billProblems.exists));
+      const bill = await getBill(tx, communityId, id);
+      return isNew ? record(tx, caller, 'create', bill) : presentBill(bill);
     }),
   );
 

@@ -1,11 +1,12 @@
 import { billApi, owedStatuses } from '@smart-community/core/bills/api';
-import { debtorOf, type Stay } from '@smart-community/core/bills/debtor';
+import { debtorOf } from '@smart-community/core/bills/debtor';
 import { nextPeriod } from '@smart-community/core/bills/period';
+import { groupBy } from '@smart-community/core/group-by';
 import { formatCents } from '@smart-community/core/money';
 import { unitLabel } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import { instantAt } from '@smart-community/core/time';
-import { getCommunity } from '../communities/queries';
+import { timeZoneOf } from '../communities/queries';
 import { notify, notifyStaff, type Notification } from '../inbox/notify';
 import { getUnit } from '../people/units';
 import type { Db, Row, Tx } from '../platform/database/store';
@@ -22,14 +23,13 @@ export async function findDebtors(
   communityId: string,
   unitIds: string[],
 ): Promise<(unitId: string, period: string) => string | null> {
-  const { timezone } = await getCommunity(db, communityId);
+  const timezone = await timeZoneOf(db, communityId);
   const all = await db
     .selectFrom('occupancies')
     .select(['id', 'unitId', 'createdAt', 'endedAt'])
     .where('unitId', 'in', unitIds)
     .execute();
-  const stays = new Map<string, Stay[]>();
-  for (const stay of all) stays.set(stay.unitId, [...(stays.get(stay.unitId) ?? []), stay]);
+  const stays = groupBy(all, stay => stay.unitId);
   const starts = new Map<string, number>();
   const startOf = (period: string): number =>
     starts.get(period) ?? starts.set(period, instantAt(`${period}-01`, 0, timezone)).get(period)!;

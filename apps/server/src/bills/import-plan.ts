@@ -1,5 +1,6 @@
 import { itemKey } from '@smart-community/core/bills/api';
 import { lastDayOf } from '@smart-community/core/bills/period';
+import { groupBy } from '@smart-community/core/group-by';
 import { formatCents } from '@smart-community/core/money';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import type { ImportJob, Line } from '../imports/importer';
@@ -22,18 +23,15 @@ const keyOf = (bill: Identity): string => `${bill.unitId} ${bill.period} ${bill.
 async function storedLike(db: Db, bills: Identity[]): Promise<Map<string, Stored[]>> {
   const pace = pacer();
   const stored = new Map<string, Stored[]>();
-  const periods = new Map<string, Set<string>>();
-  for (const { period, unitId } of bills)
-    periods.set(period, (periods.get(period) ?? new Set<string>()).add(unitId));
-  for (const [period, units] of periods) {
-    for (const unitIds of inSlices([...units])) {
+  for (const [period, ofPeriod] of groupBy(bills, bill => bill.period)) {
+    for (const unitIds of inSlices([...new Set(ofPeriod.map(({ unitId }) => unitId))])) {
       const found = await db
         .selectFrom('bills')
         .select(storedColumns)
         .where('unitId', 'in', unitIds)
         .where('period', '=', period)
         .execute();
-      for (const bill of found) stored.set(keyOf(bill), [...(stored.get(keyOf(bill)) ?? []), bill]);
+      for (const [key, alike] of groupBy(found, keyOf)) stored.set(key, alike);
       await pace();
     }
   }

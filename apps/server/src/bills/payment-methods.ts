@@ -5,15 +5,14 @@ import {
   paymentMethodApi,
   type PaymentMethod,
 } from '@smart-community/core/bills/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { attachPhotos, deletePhotos } from '../photos/attach';
 import type { Caller } from '../platform/caller';
 import { takeTurn, type Db, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 
 function methodsOf(db: Db, communityId: string): Promise<PaymentMethod[]> {
   return db
@@ -73,7 +72,7 @@ export function addPaymentMethodRoutes({ router, store, live }: Server): void {
   router.add(paymentMethodApi.create, async ({ caller, body: { requestId, ...details } }) => {
     const method = {
       ...details,
-      id: requestId ? idOfRequest(caller.userId, `${caller.communityId} ${requestId}`) : newId(),
+      id: idOfNew('payment method', caller, requestId),
     };
     await store.write(tx => replace(tx, caller, method.id, method, false));
     return method;

@@ -1,6 +1,6 @@
 import { localTime } from '@smart-community/core/time';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { getCommunity } from '../communities/queries';
+import { timeZoneOf } from '../communities/queries';
 import type { Caller } from '../platform/caller';
 import type { Db, Row, Tables } from '../platform/database/store';
 
@@ -52,7 +52,7 @@ export async function reachOf(db: Db, { communityId, userId, homes }: Caller): P
     if (status === 'removed' && endedAt !== null && endsAt! >= endedAt) reach.households.set(stayId, unitId);
     if (tenure !== 'owner' || !homes.some(({ membershipId }) => membershipId === id)) continue;
     for (const stay of await staysUnderOwner(db, unitId, decidedAt!)) reach.households.set(stay.id, unitId);
-    const { timezone } = await getCommunity(db, communityId);
+    const timezone = await timeZoneOf(db, communityId);
     reach.ownedFrom.set(unitId, localTime(decidedAt!, timezone).date.slice(0, 7));
   }
   return reach;

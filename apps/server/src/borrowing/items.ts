@@ -2,11 +2,11 @@ import { problems } from '@smart-community/core/api/problem';
 import { lendItemApi, loanProblems } from '@smart-community/core/borrowing/api';
 import { phrase } from '@smart-community/core/phrase';
 import { audit } from '../audit/record';
-import { idOfNew } from '../people/participants';
 import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { declineRequest, holdItem, selectItems, selectLoans } from './queries';
 
 export function addItemRoutes(server: Server): void {
@@ -27,17 +27,15 @@ export function addItemRoutes(server: Server): void {
     store.write(async tx => {
       const { communityId } = caller;
       const id = idOfNew('lend item', caller, requestId);
-      await tx
-        .insertInto('lendItems')
-        .values({ ...details, id, communityId, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .execute();
-      await audit(
-        tx,
-        caller,
-        phrase(`Added ${details.name} to the items to borrow`, `添加了借用物品“${details.name}”`),
-      );
-      announce(tx, communityId);
+      const isNew = await insertOnce(tx, caller, 'lendItems', { ...details, id });
+      if (isNew) {
+        await audit(
+          tx,
+          caller,
+          phrase(`Added ${details.name} to the items to borrow`, `添加了借用物品“${details.name}”`),
+        );
+        announce(tx, communityId);
+      }
       return holdItem(tx, communityId, id);
     }),
   );

@@ -4,7 +4,7 @@ import { phrase } from '@smart-community/core/phrase';
 import { toIso } from '@smart-community/core/time';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { notify } from '../inbox/notify';
-import type { Participant } from '../people/participants';
+import type { Participant } from '../platform/caller';
 import { takeTurn, type Db, type Row, type Tables, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';

@@ -1,15 +1,17 @@
 import { problems } from '@smart-community/core/api/problem';
 import { loanApi, loanProblems, MAX_LOAN_DAYS, MAX_OPEN_LOANS } from '@smart-community/core/borrowing/api';
 import { may } from '@smart-community/core/people/permissions';
+import { endOfLastDay } from '@smart-community/core/people/terms';
 import { phrase } from '@smart-community/core/phrase';
-import { addDays, HOUR, instantAt, localTime } from '@smart-community/core/time';
+import { addDays, HOUR, localTime } from '@smart-community/core/time';
 import { audit } from '../audit/record';
-import { getCommunity } from '../communities/queries';
-import { idOfNew, takeOwnTurn } from '../people/participants';
+import { timeZoneOf } from '../communities/queries';
+import { holdParticipant } from '../people/hold-membership';
 import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import {
   announceLoan,
   declineRequest,
@@ -26,7 +28,7 @@ const TRIES_PER_PERSON: RateLimit = { max: 30, per: HOUR };
 
 /** The midnight that ends a return date, if that date is allowed. */
 async function dueAtOf(tx: Tx, communityId: string, dueDate: string): Promise<number> {
-  const { timezone } = await getCommunity(tx, communityId);
+  const timezone = await timeZoneOf(tx, communityId);
   const today = localTime(tx.now, timezone).date;
   if (dueDate < today || dueDate > addDays(today, MAX_LOAN_DAYS))
     throw problems.invalid(
@@ -36,7 +38,7 @@ async function dueAtOf(tx: Tx, communityId: string, dueDate: string): Promise<nu
         `请选择今天起 ${MAX_LOAN_DAYS} 天内的日期`,
       ),
     );
-  return instantAt(addDays(dueDate, 1), 0, timezone);
+  return endOfLastDay(dueDate, timezone);
 }
 
 export function addRequestRoutes(server: Server): void {
@@ -56,7 +58,7 @@ export function addRequestRoutes(server: Server): void {
     limiter.spend(TRIES_PER_PERSON, userId);
     const id = idOfNew('loan', caller, requestId);
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       const earlier = await selectLoans(tx, communityId, tx.now)
         .where('loans.id', '=', id)
         .executeTakeFirst();

@@ -8,17 +8,16 @@ import {
   type GuardianLink,
   type WardEvent,
 } from '@smart-community/core/care/guardians';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase } from '@smart-community/core/phrase';
 import { DAY } from '@smart-community/core/time';
 import type { SelectQueryBuilder } from 'kysely';
-import { v7 as newId } from 'uuid';
 import { logRulesOf } from '../door-desk/retention';
 import type { Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Db, type Tables } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { membershipsOf, presentConsent, spokenForBy } from './circle';
 import { doorEventsOf } from './door-events';
 import { acceptLink, announceLink, endLink, watchWard, type LinkRow } from './links';
@@ -111,7 +110,7 @@ export function addGuardianRoutes(server: Server): void {
 
   router.add(guardianApi.create, ({ caller, body }) => {
     const { communityId, userId: guardianId } = caller;
-    const id = body.requestId ? idOfRequest(guardianId, body.requestId) : newId();
+    const id = idOfNew('guardian link', caller, body.requestId);
     limiter.spend(REQUESTS_PER_PERSON, guardianId);
     return store.write(async tx => {
       await takeTurn(tx, 'users', guardianId);

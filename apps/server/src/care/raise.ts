@@ -1,7 +1,7 @@
 import { alertApi, ESCALATION_MINUTES } from '@smart-community/core/care/alerts';
-import { permissionHolders } from '@smart-community/core/people/permissions';
 import { MINUTE } from '@smart-community/core/time';
 import { notify } from '../inbox/notify';
+import { staffWith } from '../people/members';
 import type { Row, Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
@@ -52,17 +52,12 @@ async function escalate(server: Server, tx: Tx, id: string): Promise<void> {
     .executeTakeFirst();
   if (!alert) return;
   await showChange(server, tx, alert);
-  const staff = await tx
-    .selectFrom('memberships')
-    .select('userId')
-    .where(where => where.and({ communityId: alert.communityId, status: 'active' }))
-    .where('title', 'in', permissionHolders['care.respond'])
-    .execute();
+  const staff = await staffWith(tx, alert.communityId, 'care.respond');
   await tell(
     server,
     tx,
     alert,
-    staff.map(({ userId }) => ({ userId, via: 'staff' })),
+    staff.map(userId => ({ userId, via: 'staff' })),
   );
 }
 

@@ -6,14 +6,13 @@ import {
   type CareSubject,
   type Relative,
 } from '@smart-community/core/care/subjects';
-import { idOfRequest } from '@smart-community/core/ids';
 import { DAY } from '@smart-community/core/time';
-import { v7 as newId } from 'uuid';
 import { addressOf } from '../people/members';
 import type { Caller } from '../platform/caller';
 import { isUniqueViolation, refuseOn, takeTurn, type Db } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { presentConsent, relativesOf, spokenForBy } from './circle';
 import {
   acceptSubject,
@@ -118,7 +117,7 @@ export function addSubjectRoutes(server: Server): void {
   }));
 
   router.add(subjectApi.create, ({ caller, body: { membershipId, requestId, deviceIds, ...hours } }) => {
-    const id = requestId ? idOfRequest(caller.userId, requestId) : newId();
+    const id = idOfNew('care subject', caller, requestId);
     limiter.spend(CHANGES_PER_PERSON, caller.userId);
     return store.write(async tx => {
       // So that a move-out at the same moment either sees this enrolment or prevents it.

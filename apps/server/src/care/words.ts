@@ -2,18 +2,14 @@ import { alertTitle, gatewayOfflineNote } from '@smart-community/core/care/alert
 import { unitLabel } from '@smart-community/core/people/units';
 import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
 import { localTime } from '@smart-community/core/time';
+import { timeZoneOf } from '../communities/queries';
 import { getUnit } from '../people/units';
 import type { Db, Row } from '../platform/database/store';
 
 /** The time is in the words, since a press held up by an outage must not read as new. */
 export async function wordsOf(db: Db, alert: Row<'careAlerts'>): Promise<{ title: Phrase; body: Phrase }> {
   const { communityId, unitId } = alert;
-  const { timezone } = await db
-    .selectFrom('communities')
-    .select('timezone')
-    .where('id', '=', communityId)
-    .executeTakeFirstOrThrow();
-  const { date, time } = localTime(alert.at, timezone);
+  const { date, time } = localTime(alert.at, await timeZoneOf(db, communityId));
   return {
     title: alertTitle(alert.type, alert.name, alert.hours),
     body: joinPhrases([

@@ -1,13 +1,12 @@
 import { chatApi, chatProblems, type ChatMessage } from '@smart-community/core/chat/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { DAY, MINUTE, toIso } from '@smart-community/core/time';
-import { v7 as newId } from 'uuid';
 import { getUser } from '../accounts/users';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Row, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { isOpenByKind } from './kinds';
 import { getSeat, type SeatRow } from './threads';
 import { UNREAD_GRACE } from './unread';
@@ -65,7 +64,7 @@ export function addMessageRoutes(server: Server): void {
   router.add(chatApi.send, ({ caller, params, body: { text, requestId } }) => {
     for (const limit of MESSAGES_PER_PERSON) limiter.spend(limit, caller.userId);
     // Text that was changed after a lost reply is a new message.
-    const id = requestId ? idOfRequest(caller.userId, `chat ${params.id} ${requestId} ${text}`) : newId();
+    const id = idOfNew(`chat ${params.id} ${text}`, caller, requestId);
     return store.write(async tx => {
       await takeTurn(tx, 'chatThreads', params.id);
       const seat = await getSeat(tx, caller, params.id);

@@ -1,5 +1,4 @@
 import { courseApi, type Course, type LessonInput } from '@smart-community/core/classroom/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
@@ -7,6 +6,7 @@ import type { Caller } from '../platform/caller';
 import type { Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { getCourse, holdCourse } from './queries';
 
 async function replaceLessons(
@@ -45,14 +45,9 @@ export function addEditingRoutes({ router, store, live }: Server): void {
 
   router.add(courseApi.create, ({ caller, body: { title, lessons, requestId } }) =>
     store.write(async tx => {
-      const { communityId, userId } = caller;
-      const id = requestId ? idOfRequest(userId, `course ${communityId} ${requestId}`) : newId();
-      const isNew = await tx
-        .insertInto('courses')
-        .values({ id, communityId, title, createdAt: tx.now })
-        .onConflict(conflict => conflict.doNothing())
-        .returning('id')
-        .executeTakeFirst();
+      const { communityId } = caller;
+      const id = idOfNew('course', caller, requestId);
+      const isNew = await insertOnce(tx, caller, 'courses', { id, title });
       if (isNew) {
         await replaceLessons(tx, { id, communityId, lessons: [] }, lessons);
         await announce(tx, caller, phrase('Published', '发布了'), title);

@@ -9,6 +9,10 @@ export function getCommunity(db: Db, id: string): Promise<Community> {
   return db.selectFrom('communities').select(communityColumns).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
+export async function timeZoneOf(db: Db, communityId: string): Promise<string> {
+  return (await getCommunity(db, communityId)).timezone;
+}
+
 export async function createCommunity(tx: Tx, details: Omit<Community, 'id'>): Promise<string> {
   const id = newId();
   await tx

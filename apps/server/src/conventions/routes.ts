@@ -1,14 +1,13 @@
 import { problems } from '@smart-community/core/api/problem';
 import { conventionApi, conventionProblems } from '@smart-community/core/conventions/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase } from '@smart-community/core/phrase';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { renderRichText } from '../rich-text/render';
 import { getConvention, presentVersion, selectVersions } from './queries';
 
@@ -42,23 +41,22 @@ export function addConventionRoutes({ router, store, live }: Server): void {
   );
 
   router.add(conventionApi.publish, async ({ caller, body: { body, requestId } }) => {
-    const { communityId, userId } = caller;
-    const id = requestId ? idOfRequest(userId, `convention ${communityId} ${requestId}`) : newId();
+    const { communityId } = caller;
+    const id = idOfNew('convention', caller, requestId);
     const text = await renderRichText(body);
-    const version = sql<number>`(select coalesce(max(version), 0) + 1 from conventions where "communityId" = ${communityId})`;
     return store.write(async tx => {
       await takeTurn(tx, 'communities', communityId);
-      const added = await tx
-        .insertInto('conventions')
-        .values({ id, communityId, version, ...text, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .returning('version')
-        .executeTakeFirst();
-      if (added) {
+      const { latest } = await tx
+        .selectFrom('conventions')
+        .select(({ fn }) => fn.max<number | null>('version').as('latest'))
+        .where('communityId', '=', communityId)
+        .executeTakeFirstOrThrow();
+      const version = (latest ?? 0) + 1;
+      if (await insertOnce(tx, caller, 'conventions', { id, version, ...text })) {
         await audit(
           tx,
           caller,
-          phrase(`Published version ${added.version} of the conventions`, `发布了第 ${added.version} 版公约`),
+          phrase(`Published version ${version} of the conventions`, `发布了第 ${version} 版公约`),
         );
         live.stale(tx, rooms.community(communityId), ...views);
       }

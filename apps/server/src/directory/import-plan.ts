@@ -5,6 +5,7 @@ import {
   MAX_ENTRIES,
   type EntryDetails,
 } from '@smart-community/core/directory/manage';
+import { groupBy } from '@smart-community/core/group-by';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { isDeepStrictEqual } from 'node:util';
 import { v7 as newId } from 'uuid';
@@ -18,12 +19,6 @@ export interface Change {
 }
 
 const defaults = entryInput.parse({ label: '-', number: '110' });
-
-function byLabel<Item>(items: Item[], labelOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(labelOf(item), [...(groups.get(labelOf(item)) ?? []), item]);
-  return groups;
-}
 
 function detailsOf(entry: ServicePhone): EntryDetails {
   const {
@@ -45,8 +40,8 @@ function merged({ details, isPersonal }: PhoneRow, old: ServicePhone | undefined
 
 /** Pairs rows with entries: first those that agree in full, then by name and number, then by a name that only they share. */
 function pair(lines: Line<PhoneRow>[], stored: ServicePhone[]): Map<Line<PhoneRow>, ServicePhone> {
-  const named = byLabel(stored, ({ label }) => label);
-  const rowsNamed = byLabel(lines, ({ item }) => item.details.label);
+  const named = groupBy(stored, ({ label }) => label);
+  const rowsNamed = groupBy(lines, ({ item }) => item.details.label);
   const tests: ((row: PhoneRow, entry: ServicePhone) => boolean)[] = [
     (row, entry) =>
       row.details.dial === entry.dial && isDeepStrictEqual(merged(row, entry), detailsOf(entry)),
@@ -90,7 +85,7 @@ export function changesIn(
     ...stored,
     ...rows.filter(({ isNew }) => isNew).map(({ id, details }) => ({ id, label: details.label })),
   ];
-  const named = byLabel(all, ({ label }) => label);
+  const named = groupBy(all, ({ label }) => label);
   const firstRows = new Map<string, number>();
   let size = stored.length;
 

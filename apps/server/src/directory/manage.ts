@@ -6,7 +6,6 @@ import {
   type EntryDetails,
 } from '@smart-community/core/directory/manage';
 import { starterSet } from '@smart-community/core/directory/starter-set';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { toIso } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
@@ -14,6 +13,7 @@ import { audit } from '../audit/record';
 import type { Caller } from '../platform/caller';
 import type { Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { DirectoryEdit, loadSpeller } from './entries';
 import { closeReports } from './reports';
 
@@ -48,7 +48,7 @@ export function addManageRoutes(server: Server): void {
 
   router.add(api.create, async ({ caller, body: { requestId, ...details } }) => {
     const spell = await loadSpeller();
-    const id = requestId ? idOfRequest(caller.userId, `phone ${caller.communityId} ${requestId}`) : newId();
+    const id = idOfNew('phone', caller, requestId);
     return editing(caller, async edit => {
       checkFallback(edit, id, details);
       const entry = edit.put(id, details, spell);

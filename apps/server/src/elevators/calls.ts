@@ -2,14 +2,13 @@ import { problems } from '@smart-community/core/api/problem';
 import { deadlineOf, refusalFor } from '@smart-community/core/doors/outcomes';
 import { elevatorApi, elevatorProblems, type ElevatorCall } from '@smart-community/core/elevators/api';
 import { directionsAt } from '@smart-community/core/elevators/floors';
-import { idOfRequest } from '@smart-community/core/ids';
 import { MINUTE, toIso } from '@smart-community/core/time';
 import { EventEmitter } from 'node:events';
-import { v7 as newId } from 'uuid';
 import type { Caller } from '../platform/caller';
 import type { Row } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { floorsOf, getElevator, inNameOrder, mayCall, presentElevator, selectElevators } from './queries';
 
 const CALLS_PER_PERSON: RateLimit = { max: 12, per: MINUTE };
@@ -86,7 +85,7 @@ export function addCallRoutes({ router, store, clock, limiter, gateways, cluster
       if (!mayCall(caller, elevator)) throw elevatorProblems.noRight();
       if (!directionsAt(floorsOf(elevator), floor).includes(direction)) throw elevatorProblems.noButton();
 
-      const id = requestId ? idOfRequest(userId, requestId) : newId();
+      const id = idOfNew('elevator call', caller, requestId);
       const deadline = deadlineOf(tappedAt ?? now, now);
       if (deadline !== null) {
         const { gatewayId } = elevator;

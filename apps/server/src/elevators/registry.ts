@@ -10,9 +10,7 @@ import {
   type RegisteredElevator,
   type RelayBoard,
 } from '@smart-community/core/elevators/registry';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import type { z } from 'zod';
 import { audit } from '../audit/record';
 import { ensureSimulatedGateway } from '../gateways/simulated';
@@ -21,6 +19,7 @@ import { takeTurn, type Db, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import { fingerprint } from '../platform/secrets';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import {
   boardOf,
   floorsOf,
@@ -170,9 +169,7 @@ export function addElevatorRegistry(server: Server): void {
   }));
 
   router.add(elevatorRegistryApi.create, ({ caller, body }) => {
-    const id = body.requestId
-      ? idOfRequest(caller.userId, `${caller.communityId} ${body.requestId}`)
-      : newId();
+    const id = idOfNew('elevator', caller, body.requestId);
     return save(caller, id, body, false);
   });
 

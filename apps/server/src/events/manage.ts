@@ -3,11 +3,12 @@ import { eventApi } from '@smart-community/core/events/api';
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { localTime, toIso } from '@smart-community/core/time';
 import { audit } from '../audit/record';
-import { getCommunity } from '../communities/queries';
+import { timeZoneOf } from '../communities/queries';
 import { notify } from '../inbox/notify';
-import { idOfNew, placesOf } from '../people/participants';
+import { placesOf } from '../people/participants';
 import { fetchPage } from '../platform/database/paging';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { announceEvents, getEvent, holdEvent } from './queries';
 
 const inThePast = (): Error =>
@@ -21,13 +22,15 @@ export function addOrganiserRoutes(server: Server): void {
       const { communityId } = caller;
       if (details.startsAt <= tx.now) throw inThePast();
       const id = idOfNew('event', caller, requestId);
-      await tx
-        .insertInto('events')
-        .values({ ...details, id, communityId, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .execute();
-      await audit(tx, caller, phrase(`Published the event ${details.title}`, `发布了活动“${details.title}”`));
-      announceEvents(server, tx, communityId);
+      const isNew = await insertOnce(tx, caller, 'events', { ...details, id });
+      if (isNew) {
+        await audit(
+          tx,
+          caller,
+          phrase(`Published the event ${details.title}`, `发布了活动“${details.title}”`),
+        );
+        announceEvents(server, tx, communityId);
+      }
       return getEvent(tx, caller, id);
     }),
   );
@@ -51,7 +54,7 @@ export function addOrganiserRoutes(server: Server): void {
         .execute();
       await audit(tx, caller, phrase(`Changed the event ${title}`, `修改了活动“${title}”`));
       if (startsAt > tx.now && (hasMoved || place !== before.place)) {
-        const { date, time } = localTime(startsAt, (await getCommunity(tx, communityId)).timezone);
+        const { date, time } = localTime(startsAt, await timeZoneOf(tx, communityId));
         await notify(server, tx, {
           communityId,
           userIds: before.signups,

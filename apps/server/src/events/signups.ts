@@ -1,7 +1,8 @@
 import { eventApi, eventProblems, eventStateFor } from '@smart-community/core/events/api';
 import { HOUR } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
-import { onLeaving, takeOwnTurn } from '../people/participants';
+import { holdParticipant } from '../people/hold-membership';
+import { onLeaving } from '../people/participants';
 import { fetchPage } from '../platform/database/paging';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
@@ -30,7 +31,7 @@ export function addSignupRoutes(server: Server): void {
     const { userId, communityId } = caller;
     limiter.spend(SIGNUPS_PER_PERSON, userId);
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       const event = await holdEvent(tx, caller, id);
       const state = eventStateFor(event, userId, tx.now);
       if (state === 'going') return event;

@@ -5,11 +5,12 @@ import { phrase } from '@smart-community/core/phrase';
 import { vouchCovers } from '../accounts/authenticate';
 import { audit } from '../audit/record';
 import { notify, notifyHousehold } from '../inbox/notify';
+import { holdPlace } from '../people/hold-membership';
 import { addMember, settleApplications } from '../people/lifecycle';
 import { getMember, placeOf, presentMembership, type MemberRow } from '../people/members';
 import type { Person } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
-import { takeTurn, type Db, type Tx } from '../platform/database/store';
+import type { Db, Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import { dropInvitations, presentInvitation, selectInvitations, type InvitationRow } from './invitations';
 
@@ -41,7 +42,7 @@ async function answer(server: Server, tx: Tx, caller: Person, id: string): Promi
   const { query } = await invitationsTo(tx, tx.now, caller);
   const invitation = await query.where('invitations.id', '=', id).executeTakeFirstOrThrow(problems.notFound);
   const { unitId, communityId } = invitation;
-  await (unitId ? takeTurn(tx, 'units', unitId) : takeTurn(tx, 'communities', communityId));
+  await holdPlace(tx, communityId, unitId);
   if ((await dropInvitations(server, tx, { id })) === 0) throw problems.notFound();
   return invitation;
 }

@@ -1,7 +1,8 @@
 import type { InboxMessage } from '@smart-community/core/inbox/api';
-import { permissionHolders, type Permission } from '@smart-community/core/people/permissions';
+import type { Permission } from '@smart-community/core/people/permissions';
 import { toIso } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
+import { staffWith } from '../people/members';
 import { inSlices } from '../platform/database/paging';
 import type { Row, Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
@@ -70,12 +71,5 @@ export async function notifyStaff(
   tx: Tx,
   { permission, ...message }: Notification & { permission: Permission },
 ): Promise<void> {
-  const staff = await tx
-    .selectFrom('memberships')
-    .select('userId')
-    .where('communityId', '=', message.communityId)
-    .where('status', '=', 'active')
-    .where('title', 'in', permissionHolders[permission])
-    .execute();
-  await notify(server, tx, { ...message, userIds: staff.map(({ userId }) => userId) });
+  await notify(server, tx, { ...message, userIds: await staffWith(tx, message.communityId, permission) });
 }

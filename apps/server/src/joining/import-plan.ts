@@ -1,9 +1,9 @@
 import { endOfLastDay } from '@smart-community/core/people/terms';
 import { phrase } from '@smart-community/core/phrase';
+import { timeZoneOf } from '../communities/queries';
 import type { Counts, ImportJob, Line } from '../imports/importer';
 import { pacer, readAll } from '../imports/pace';
 import { unitFinder } from '../imports/unit-cells';
-import { timeZoneOf } from '../people/terms';
 import type { Db, Row } from '../platform/database/store';
 import { fingerprint } from '../platform/secrets';
 import type { ResidentRow } from './resident-sheet';

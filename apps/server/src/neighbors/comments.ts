@@ -4,13 +4,14 @@ import { phrase } from '@smart-community/core/phrase';
 import { DAY, toIso } from '@smart-community/core/time';
 import type { SelectQueryBuilder } from 'kysely';
 import { audit } from '../audit/record';
-import { idOfNew, takeOwnTurn } from '../people/participants';
+import { holdParticipant } from '../people/hold-membership';
 import type { Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import type { Db, Row, Tables, Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { tellAuthor } from './moderation';
 import { getVisiblePost, holdVisiblePost, moderates } from './queries';
 
@@ -56,18 +57,13 @@ export function addCommentRoutes(server: Server): void {
   });
 
   router.add(commentApi.create, ({ caller, params: { id: postId }, body }) => {
-    const { userId, communityId } = caller;
+    const { userId } = caller;
     limiter.spend(COMMENTS_PER_PERSON, userId);
     const id = idOfNew(`comment ${postId}`, caller, body.requestId);
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       const post = await holdVisiblePost(tx, caller, postId);
-      const isNew = await tx
-        .insertInto('postComments')
-        .values({ id, communityId, postId, userId, text: body.text, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .returning('id')
-        .executeTakeFirst();
+      const isNew = await insertOnce(tx, caller, 'postComments', { id, postId, userId, text: body.text });
       if (isNew && post.userId !== userId)
         await tellAuthor(
           server,

@@ -4,7 +4,7 @@ import { DAY } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { notify, notifyStaff } from '../inbox/notify';
-import { takeOwnTurn } from '../people/participants';
+import { holdParticipant } from '../people/hold-membership';
 import type { PhotoAudience } from '../photos/attach';
 import { fetchPage } from '../platform/database/paging';
 import { flag, takeTurn, type Tx } from '../platform/database/store';
@@ -78,7 +78,7 @@ export function addModerationRoutes(server: Server): void {
     const { userId, communityId } = caller;
     limiter.spend(REPORTS_PER_PERSON, userId);
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       await takeTurn(tx, 'posts', id);
       const post = await getPost(tx, caller, id);
       if (post.myReports > 0) return { reports: post.reports, hidden: post.hidden === 1 };

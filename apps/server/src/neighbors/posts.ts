@@ -4,12 +4,13 @@ import { phrase } from '@smart-community/core/phrase';
 import { DAY } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
-import { idOfNew, takeOwnTurn } from '../people/participants';
+import { holdParticipant } from '../people/hold-membership';
 import { attachPhotos, deletePhotos } from '../photos/attach';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { tellAuthor } from './moderation';
 import {
   announceFeed,
@@ -46,21 +47,14 @@ export function addPostRoutes(server: Server): void {
     const id = idOfNew('post', caller, body.requestId);
     const photoIds = [...new Set(body.images)];
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
-      const isNew = await tx
-        .insertInto('posts')
-        .values({
-          id,
-          communityId,
-          userId,
-          text: body.text,
-          photoIds: JSON.stringify(photoIds),
-          hidden: 0,
-          createdAt: tx.now,
-        })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .returning('id')
-        .executeTakeFirst();
+      await holdParticipant(tx, caller);
+      const isNew = await insertOnce(tx, caller, 'posts', {
+        id,
+        userId,
+        text: body.text,
+        photoIds: JSON.stringify(photoIds),
+        hidden: 0,
+      });
       if (isNew) {
         await attachPhotos(tx, caller, photoIds, { access: 'member' });
         announceFeed(server, tx, communityId);
@@ -93,7 +87,7 @@ export function addPostRoutes(server: Server): void {
   router.add(postApi.like, ({ caller, params: { id } }) =>
     store.write(async tx => {
       const { userId, communityId } = caller;
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       await holdVisiblePost(tx, caller, id);
       await tx
         .insertInto('postLikes')

@@ -1,13 +1,12 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { noticeApi } from '@smart-community/core/notices/api';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import type { Caller } from '../platform/caller';
 import type { Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { renderRichText } from '../rich-text/render';
 import { getNotice } from './reading';
 
@@ -18,16 +17,10 @@ export function addEditingRoutes({ router, store, live }: Server): void {
   }
 
   router.add(noticeApi.create, async ({ caller, body: { title, body, requestId } }) => {
-    const { communityId, userId } = caller;
-    const id = requestId ? idOfRequest(userId, `notice ${communityId} ${requestId}`) : newId();
+    const id = idOfNew('notice', caller, requestId);
     const text = await renderRichText(body);
     return store.write(async tx => {
-      const isNew = await tx
-        .insertInto('notices')
-        .values({ id, communityId, title, ...text, createdAt: tx.now })
-        .onConflict(conflict => conflict.doNothing())
-        .returning('id')
-        .executeTakeFirst();
+      const isNew = await insertOnce(tx, caller, 'notices', { id, title, ...text });
       if (isNew) await announce(tx, caller, phrase('Published', '发布了'), title);
       return getNotice(tx, caller, id);
     });

@@ -2,6 +2,7 @@ import { problems } from '@smart-community/core/api/problem';
 import { photoUrl } from '@smart-community/core/files/api';
 import type { Housemate } from '@smart-community/core/people/households';
 import { roleName, type Member, type Membership } from '@smart-community/core/people/memberships';
+import { permissionHolders, type Permission } from '@smart-community/core/people/permissions';
 import { unitLabel, type UnitAddress } from '@smart-community/core/people/units';
 import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
 import { toIso } from '@smart-community/core/time';
@@ -28,6 +29,17 @@ export function getMember(db: Db, communityId: string, id: string): Promise<Memb
     .where('memberships.id', '=', id)
     .where('memberships.communityId', '=', communityId)
     .executeTakeFirstOrThrow(problems.notFound);
+}
+
+/** The user ids of the staff who hold a permission. */
+export async function staffWith(db: Db, communityId: string, permission: Permission): Promise<string[]> {
+  const staff = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where(where => where.and({ communityId, status: 'active' }))
+    .where('title', 'in', permissionHolders[permission])
+    .execute();
+  return staff.map(({ userId }) => userId);
 }
 
 export function addressOf({ building, entrance, number }: Nullable<UnitAddress>): UnitAddress | null {

@@ -5,8 +5,9 @@ import { getUser } from '../accounts/users';
 import { audit } from '../audit/record';
 import { notify } from '../inbox/notify';
 import type { Caller } from '../platform/caller';
-import { takeTurn, type Db, type Tx } from '../platform/database/store';
+import type { Db, Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { holdPlace } from './hold-membership';
 import { endMembership, leavingWith } from './lifecycle';
 import { describeMember, getMember, placeOf, selectMembers, type MemberRow } from './members';
 
@@ -44,7 +45,7 @@ export async function moveOut(
   departure: Departure,
 ): Promise<void> {
   const { communityId } = caller;
-  await (unitId ? takeTurn(tx, 'units', unitId) : takeTurn(tx, 'communities', communityId));
+  await holdPlace(tx, communityId, unitId);
   const member = await getMember(tx, communityId, id);
   const { leaving, staying } = await planMoveOut(tx, caller, member, departure);
   const { name } = await getUser(tx, caller.userId);

@@ -1,44 +1,8 @@
-import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
+import type { Participant } from '../platform/caller';
 import type { Db, Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import { placeOf, selectMembers } from './members';
-
-/** Someone who takes part in a community as a person, whichever home or post they hold there. */
-export interface Participant {
-  userId: string;
-  communityId: string;
-}
-
-/** The id of a new row, which every retry of one request shares. */
-export function idOfNew(kind: string, { userId, communityId }: Participant, requestId?: string): string {
-  return requestId ? idOfRequest(userId, `${kind} ${communityId} ${requestId}`) : newId();
-}
-
-/**
- * Puts one person's writes in a row, so that a count of what they hold stays true. A move-out
- * either comes first and refuses this write, or waits and finds what it made. Call it first.
- */
-export async function takeOwnTurn(tx: Tx, { userId, communityId }: Participant): Promise<void> {
-  const held = await tx
-    .selectFrom('memberships')
-    .select(['id', 'communityId', 'status'])
-    .where('userId', '=', userId)
-    .orderBy('id')
-    .execute();
-  for (const { id } of held.filter(row => row.communityId === communityId && row.status === 'active')) {
-    const { numUpdatedRows } = await tx
-      .updateTable('memberships')
-      .set({ status: 'active' })
-      .where('id', '=', id)
-      .where('status', '=', 'active')
-      .executeTakeFirst();
-    if (numUpdatedRows) return;
-  }
-  throw problems.notMember();
-}
 
 /** Runs when someone's last active membership of a community ends, also as their account is deleted. */
 export function onLeaving({ hooks }: Server, listener: (tx: Tx, leaver: Participant) => Promise<void>): void {

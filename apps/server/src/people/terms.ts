@@ -2,16 +2,13 @@ import { problems } from '@smart-community/core/api/problem';
 import { END_WARNING, endOfLastDay, lastDayBefore } from '@smart-community/core/people/terms';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { SECOND } from '@smart-community/core/time';
+import { timeZoneOf } from '../communities/queries';
 import { notify, notifyStaff } from '../inbox/notify';
-import { takeTurn, type Db, type Tx } from '../platform/database/store';
+import type { Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
+import { holdPlace } from './hold-membership';
 import { endMembership } from './lifecycle';
 import { describeMember, placeOf, selectMembers, type MemberRow } from './members';
-
-export async function timeZoneOf(db: Db, communityId: string): Promise<string> {
-  const community = db.selectFrom('communities').select('timezone').where('id', '=', communityId);
-  return (await community.executeTakeFirstOrThrow()).timezone;
-}
 
 /** The `endsAt` for a typed last day, which cannot have passed. */
 export async function endsAtFor(tx: Tx, communityId: string, lastDay: string | null): Promise<number | null> {
@@ -81,7 +78,7 @@ async function sweepTerms(server: Server, now: number): Promise<void> {
     await server.store
       .write(async tx => {
         // Read again in turn: another server may have acted, or the office extended the term.
-        await (unitId ? takeTurn(tx, 'units', unitId) : takeTurn(tx, 'communities', communityId));
+        await holdPlace(tx, communityId, unitId);
         const member = await selectMembers(tx).where('memberships.id', '=', id).executeTakeFirst();
         if (member?.status !== 'active') return;
         await ((member.endsAt ?? Infinity) <= tx.now ? expire : warn)(server, tx, member);

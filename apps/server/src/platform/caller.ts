@@ -35,6 +35,12 @@ export interface Person {
   askedCommunityId: string | null;
 }
 
+/** Someone who takes part in a community as a person, whichever home or post they hold there. */
+export interface Participant {
+  userId: string;
+  communityId: string;
+}
+
 /** A person acting within one community. */
 export interface Caller extends Person {
   communityId: string;

@@ -1,14 +1,12 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { unitLabel } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import { rentalApi, rentalProblems } from '@smart-community/core/rentals/api';
 import { DAY } from '@smart-community/core/time';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { openThread } from '../chat/threads';
 import { notify } from '../inbox/notify';
-import { keepHome } from '../people/keep-home';
+import { holdHome } from '../people/hold-membership';
 import { getUnit } from '../people/units';
 import { attachPhotos } from '../photos/attach';
 import type { Caller } from '../platform/caller';
@@ -16,6 +14,7 @@ import { fetchPage } from '../platform/database/paging';
 import { isUniqueViolation, refuseOn, type Db } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import {
   announceListings,
   closeListings,
@@ -82,11 +81,11 @@ export function addListingRoutes(server: Server): void {
     const { communityId, userId } = caller;
     limiter.spend(LISTINGS_PER_PERSON, userId);
     const home = caller.homes.find(({ unitId }) => unitId === offer.unitId);
-    const id = requestId ? idOfRequest(userId, `rental ${communityId} ${requestId}`) : newId();
+    const id = idOfNew('rental', caller, requestId);
     return store.write(async tx => {
       const unit = await getUnit(tx, communityId, offer.unitId);
       if (!home) throw rentalProblems.notYourUnit();
-      await keepHome(tx, home);
+      await holdHome(tx, home);
       const earlier = await findListing(ownListings(tx, caller), id);
       if (earlier) return presentListing(earlier);
       await attachPhotos(tx, caller, photoIds, { access: 'member' });

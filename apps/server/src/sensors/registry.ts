@@ -1,13 +1,11 @@
 import { problems } from '@smart-community/core/api/problem';
 import { STALE_AFTER } from '@smart-community/core/environment/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import type { UnitAddress } from '@smart-community/core/people/units';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { sensorApi, sensorProblems, type SavedSensor, type Sensor } from '@smart-community/core/sensors/api';
 import { isCareDevice } from '@smart-community/core/sensors/reports';
 import { DAY, toIso } from '@smart-community/core/time';
 import type { Nullable, SelectQueryBuilder } from 'kysely';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { ensureSimulatedGateway } from '../gateways/simulated';
 import { addressOf } from '../people/members';
@@ -15,6 +13,7 @@ import { anyContains, fetchPage } from '../platform/database/paging';
 import { takeTurn, type Db, type Flag, type Tables, type Tx } from '../platform/database/store';
 import { fingerprint, newSecret } from '../platform/secrets';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { announceSensor, brokerOf, saveSensor, type SensorRow } from './save-sensor';
 
 /** Battery devices check in about once a day. */
@@ -94,8 +93,8 @@ export function addRegistryRoutes(server: Server): void {
   });
 
   router.add(sensorApi.create, async ({ caller, body }) => {
-    const { communityId, userId } = caller;
-    const id = body.requestId ? idOfRequest(userId, body.requestId) : newId();
+    const { communityId } = caller;
+    const id = idOfNew('sensor', caller, body.requestId);
     const gatewayId = body.gatewayId ?? (await ensureSimulatedGateway(server, communityId));
     return store.write(async tx => {
       await takeTurn(tx, 'communities', communityId);

@@ -1,5 +1,4 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { formatCents } from '@smart-community/core/money';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import {
@@ -8,13 +7,13 @@ import {
   type ServiceItem,
 } from '@smart-community/core/steward-services/api';
 import { MAX_SERVICE_ITEMS } from '@smart-community/core/steward-services/rules';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import type { Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Row, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 
 const presentItem = ({ id, name, priceCents }: ServiceItem): ServiceItem => ({ id, name, priceCents });
 
@@ -55,8 +54,8 @@ export function addCatalogueRoutes({ router, store, live }: Server): void {
 
   router.add(serviceItemApi.create, ({ caller, body: { requestId, ...details } }) =>
     store.write(async tx => {
-      const { communityId, userId } = caller;
-      const id = requestId ? idOfRequest(userId, `service ${communityId} ${requestId}`) : newId();
+      const { communityId } = caller;
+      const id = idOfNew('service', caller, requestId);
       await takeTurn(tx, 'communities', communityId);
       const others = await tx
         .selectFrom('serviceItems')

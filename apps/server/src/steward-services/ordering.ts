@@ -1,5 +1,4 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase } from '@smart-community/core/phrase';
 import {
   serviceOrderApi,
@@ -13,15 +12,15 @@ import {
   slotRule,
 } from '@smart-community/core/steward-services/rules';
 import { DAY } from '@smart-community/core/time';
-import { v7 as newId } from 'uuid';
 import type { z } from 'zod';
-import { keepHome } from '../people/keep-home';
-import { timeZoneOf } from '../people/terms';
+import { timeZoneOf } from '../communities/queries';
+import { holdHome } from '../people/hold-membership';
 import { homeOf, type Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Row, type Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { stewardOf } from '../steward/assignments';
 import { announceOrder, getOrder, presentOrder, selectOrders, tellStaff } from './queries';
 
@@ -70,10 +69,10 @@ export function addOrderingRoutes(server: Server): void {
     limiter.spend(ORDERS_PER_PERSON, userId);
     const home = homeOf(caller, body.unitId);
     if (!home.livesHere) throw serviceProblems.notLivingHere();
-    const id = body.requestId ? idOfRequest(userId, `order ${communityId} ${body.requestId}`) : newId();
+    const id = idOfNew('order', caller, body.requestId);
     return store.write(async tx => {
       await takeTurn(tx, 'users', userId);
-      await keepHome(tx, home);
+      await holdHome(tx, home);
       const orders = selectOrders(tx, communityId);
       const earlier = await orders.where('serviceOrders.id', '=', id).executeTakeFirst();
       if (earlier) return presentOrder(earlier);

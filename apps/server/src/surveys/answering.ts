@@ -1,14 +1,14 @@
-import { idOfRequest } from '@smart-community/core/ids';
 import { surveyApi, surveyProblems } from '@smart-community/core/surveys/api';
 import { submissionFor, type Answers, type Question } from '@smart-community/core/surveys/questions';
 import { toIso } from '@smart-community/core/time';
 import { sql, type SqlBool } from 'kysely';
-import { v4 as randomId, v7 as newId } from 'uuid';
+import { v4 as randomId } from 'uuid';
 import { fetchPage } from '../platform/database/paging';
 import type { Row } from '../platform/database/store';
 import { parseInput } from '../platform/http/router';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { getSurvey, holdSurvey } from './queries';
 
 type Entry = Pick<Row<'surveyEntries'>, 'question' | 'choice' | 'text'>;
@@ -47,9 +47,7 @@ export function addAnsweringRoutes({ router, store, live, clock }: Server): void
   router.add(surveyApi.submit, ({ caller, params: { id: surveyId }, body }) =>
     store.write(async tx => {
       const { communityId, userId } = caller;
-      const id = body.requestId
-        ? idOfRequest(userId, `survey answer ${surveyId} ${body.requestId}`)
-        : newId();
+      const id = idOfNew(`survey answer ${surveyId}`, caller, body.requestId);
       const { questions, closesAt, answers: earlier } = await holdSurvey(tx, caller, surveyId);
       if (earlier) {
         await tx

@@ -1,15 +1,14 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { surveyApi, surveyProblems } from '@smart-community/core/surveys/api';
 import type { QuestionInput } from '@smart-community/core/surveys/questions';
 import { hash } from 'node:crypto';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import type { Caller } from '../platform/caller';
 import type { Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { countSubmissions, getSurvey, holdSurvey } from './queries';
 
 const wordingOf = ({ type, text, options }: QuestionInput): string => JSON.stringify([type, text, options]);
@@ -39,21 +38,13 @@ export function addEditingRoutes({ router, store, live }: Server): void {
 
   router.add(surveyApi.create, ({ caller, body: { title, questions, closesAt, requestId } }) =>
     store.write(async tx => {
-      const { communityId, userId } = caller;
-      const id = requestId ? idOfRequest(userId, `survey ${communityId} ${requestId}`) : newId();
-      const isNew = await tx
-        .insertInto('surveys')
-        .values({
-          id,
-          communityId,
-          title,
-          closesAt,
-          questions: storedQuestions(questions),
-          createdAt: tx.now,
-        })
-        .onConflict(conflict => conflict.doNothing())
-        .returning('id')
-        .executeTakeFirst();
+      const id = idOfNew('survey', caller, requestId);
+      const isNew = await insertOnce(tx, caller, 'surveys', {
+        id,
+        title,
+        closesAt,
+        questions: storedQuestions(questions),
+      });
       if (isNew) {
         requireFuture(closesAt, tx.now);
         await announce(tx, caller, phrase('Opened', '发起了'), title);

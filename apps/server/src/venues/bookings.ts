@@ -10,12 +10,15 @@ import {
   SLOT,
   type Span,
 } from '@smart-community/core/venues/slots';
-import { getCommunity } from '../communities/queries';
-import { idOfNew, onLeaving, takeOwnTurn, type Participant } from '../people/participants';
+import { timeZoneOf } from '../communities/queries';
+import { holdParticipant } from '../people/hold-membership';
+import { onLeaving } from '../people/participants';
+import type { Participant } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import {
   announceBooking,
   cancelBooking,
@@ -46,8 +49,7 @@ async function requireBookable(tx: Tx, booker: Participant, venueId: string, spa
   if (length < SLOT || length > MAX_BOOKING_LENGTH) throw bookingProblems.length();
   if (span.start <= tx.now) throw bookingProblems.past();
   if (span.start > tx.now + MAX_BOOKING_LEAD_DAYS * DAY) throw bookingProblems.tooFarAhead();
-  if (!isRunOfSlots(venue, span, (await getCommunity(tx, communityId)).timezone))
-    throw bookingProblems.outsideHours();
+  if (!isRunOfSlots(venue, span, await timeZoneOf(tx, communityId))) throw bookingProblems.outsideHours();
   if (await overlapping(tx, communityId, venueId, span).executeTakeFirst()) throw bookingProblems.overlap();
   if ((await futureBookings(tx, booker)).length >= MAX_FUTURE_BOOKINGS) throw bookingProblems.tooMany();
 }
@@ -77,7 +79,7 @@ export function addBookingRoutes(server: Server): void {
     limiter.spend(TRIES_PER_PERSON, userId);
     const id = idOfNew('booking', caller, requestId);
     return store.write(async tx => {
-      await takeOwnTurn(tx, caller);
+      await holdParticipant(tx, caller);
       const earlier = await selectBookings(tx, communityId).where('bookings.id', '=', id).executeTakeFirst();
       if (earlier) return presentBooking(earlier);
       await requireBookable(tx, caller, venueId, { start, end });

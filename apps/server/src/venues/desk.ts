@@ -4,7 +4,7 @@ import { bookingApi, bookingProblems, venueApi } from '@smart-community/core/ven
 import { CHECK_IN_LEAD } from '@smart-community/core/venues/slots';
 import { audit } from '../audit/record';
 import { checkMyCode } from '../code-checks/checks';
-import { getCommunity } from '../communities/queries';
+import { timeZoneOf } from '../communities/queries';
 import { placesOf } from '../people/participants';
 import { fetchPage } from '../platform/database/paging';
 import type { Server } from '../platform/server';
@@ -23,7 +23,7 @@ export function addDeskRoutes(server: Server): void {
 
   router.add(venueApi.bookings, async ({ caller: { communityId }, params, query }) => {
     const venue = await getVenue(store.read, communityId, params.id);
-    const { timezone } = await getCommunity(store.read, communityId);
+    const timezone = await timeZoneOf(store.read, communityId);
     const day = {
       start: instantAt(query.date, 0, timezone),
       end: instantAt(addDays(query.date, 1), 0, timezone),

@@ -4,7 +4,7 @@ import { localTime, toIso } from '@smart-community/core/time';
 import { bookingApi, venueApi, type Booking, type Venue } from '@smart-community/core/venues/api';
 import { MAX_BOOKING_LENGTH, type Span } from '@smart-community/core/venues/slots';
 import type { SelectQueryBuilder } from 'kysely';
-import { getCommunity } from '../communities/queries';
+import { timeZoneOf } from '../communities/queries';
 import { notify } from '../inbox/notify';
 import { takeTurn, type Db, type Row, type Tables, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
@@ -106,7 +106,7 @@ export async function cancelBooking(server: Server, tx: Tx, booking: BookingRow)
 export async function cancelForOffice(server: Server, tx: Tx, booking: BookingRow): Promise<void> {
   if (!(await cancelBooking(server, tx, booking))) return;
   const { communityId, userId, venueName, startsAt } = booking;
-  const { date, time } = localTime(startsAt, (await getCommunity(tx, communityId)).timezone);
+  const { date, time } = localTime(startsAt, await timeZoneOf(tx, communityId));
   await notify(server, tx, {
     communityId,
     userIds: [userId],

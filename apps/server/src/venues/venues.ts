@@ -3,12 +3,12 @@ import { DAY, toIso } from '@smart-community/core/time';
 import { venueApi } from '@smart-community/core/venues/api';
 import { MAX_BOOKING_LEAD_DAYS, SLOT, slotStarts } from '@smart-community/core/venues/slots';
 import { audit } from '../audit/record';
-import { getCommunity } from '../communities/queries';
-import { idOfNew } from '../people/participants';
+import { timeZoneOf } from '../communities/queries';
 import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { cancelForOffice, getVenue, holdVenue, overlapping, selectBookings, selectVenues } from './queries';
 
 export function addVenueRoutes(server: Server): void {
@@ -27,7 +27,7 @@ export function addVenueRoutes(server: Server): void {
 
   router.add(venueApi.slots, async ({ caller: { communityId }, params, query }) => {
     const venue = await getVenue(store.read, communityId, params.id);
-    const { timezone } = await getCommunity(store.read, communityId);
+    const timezone = await timeZoneOf(store.read, communityId);
     const now = clock.now();
     const starts = slotStarts(venue, query.date, timezone).filter(
       start => start <= now + MAX_BOOKING_LEAD_DAYS * DAY,
@@ -50,13 +50,11 @@ export function addVenueRoutes(server: Server): void {
     store.write(async tx => {
       const { communityId } = caller;
       const id = idOfNew('venue', caller, requestId);
-      await tx
-        .insertInto('venues')
-        .values({ ...details, id, communityId, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .execute();
-      await audit(tx, caller, phrase(`Added the venue ${details.name}`, `添加了场地“${details.name}”`));
-      announce(tx, communityId);
+      const isNew = await insertOnce(tx, caller, 'venues', { ...details, id });
+      if (isNew) {
+        await audit(tx, caller, phrase(`Added the venue ${details.name}`, `添加了场地“${details.name}”`));
+        announce(tx, communityId);
+      }
       return getVenue(tx, communityId, id);
     }),
   );

@@ -1,6 +1,5 @@
 import { readDate, type Reading } from '../imports/cells';
 import { phrase, type Phrase } from '../phrase';
-import { addDays } from '../time';
 
 const MONTHS = 'January February March April May June July August September October November December'.split(
   ' ',
@@ -53,9 +52,11 @@ export function periodLabel(period: string): Phrase {
 }
 
 export function nextPeriod(period: string): string {
-  return addDays(`${period}-01`, 31).slice(0, 7);
+  const [year = 0, month = 1] = period.split('-').map(Number);
+  return month === 12 ? `${year + 1}-01` : `${year}-${String(month + 1).padStart(2, '0')}`;
 }
 
 export function lastDayOf(period: string): string {
-  return addDays(`${nextPeriod(period)}-01`, -1);
+  const [year = 0, month = 1] = period.split('-').map(Number);
+  return `${period}-${new Date(Date.UTC(year, month, 0)).getUTCDate()}`;
 }

@@ -51,7 +51,6 @@ export const subjectSettings = z.object({
   noMotionHours: typedNumber(z.number().int().min(2).max(72)).default(12),
   silenceHours: orNone(silenceHours),
 });
-export type SubjectSettings = z.output<typeof subjectSettings>;
 
 export const subjectInput = subjectSettings.extend({ membershipId: id, requestId });
 

@@ -48,7 +48,6 @@ const courseSummarySchema = courseHeading.extend({
   doneCount: z.int(),
   minutes: z.int(),
 });
-export type CourseSummary = z.output<typeof courseSummarySchema>;
 
 export const courseApi = {
   list: route({
@@ -95,7 +94,6 @@ export const courseApi = {
     access: 'content.manage',
     body: courseInput.extend({ requestId }),
     reply: courseSchema,
-    unaudited: true,
   }),
   update: route({
     method: 'PUT',

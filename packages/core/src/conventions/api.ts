@@ -55,7 +55,6 @@ export const conventionApi = {
     access: 'content.manage',
     body: conventionInput.extend({ requestId }),
     reply: conventionSchema,
-    unaudited: true,
   }),
   withdraw: route({
     method: 'DELETE',

@@ -20,7 +20,6 @@ export const screenLinkSchema = z.object({
   screen: z.string(),
   params: z.record(z.string(), z.string()).optional(),
 });
-export type ScreenLink = z.output<typeof screenLinkSchema>;
 
 export const inboxMessageSchema = z.object({
   id,

@@ -52,7 +52,6 @@ export const noticeApi = {
     access: 'content.manage',
     body: noticeInput.extend({ requestId }),
     reply: noticeSchema,
-    unaudited: true,
   }),
   update: route({
     method: 'PUT',

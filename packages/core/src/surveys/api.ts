@@ -68,7 +68,6 @@ export const surveyApi = {
     access: 'content.manage',
     body: surveyInput.extend({ requestId }),
     reply: surveySchema,
-    unaudited: true,
   }),
   update: route({
     method: 'PUT',

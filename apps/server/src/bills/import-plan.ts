@@ -70,13 +70,14 @@ export async function compareBills(
   const stored = await storedLike(db, placed);
   const created: Charge[] = [];
   const updated: Charge[] = [];
-  for (const { line, ...identity } of placed) {
+  for (const identity of placed) {
     await pace();
+    const { line, unitId } = identity;
     const { item, amountCents, period } = line.item;
     const earlier = stored.get(keyOf(identity)) ?? [];
     const standing = earlier.find(({ status }) => status !== 'void');
     const dueDate = line.item.dueDate ?? standing?.dueDate ?? lastDayOf(period);
-    const charge = { ...identity, item, amountCents, dueDate };
+    const charge = { unitId, period, itemKey: identity.itemKey, item, amountCents, dueDate };
     if (!standing) {
       // Importing the same file again must not bring back what the office has voided.
       if (!earlier.some(voided => voided.amountCents === amountCents)) created.push(charge);

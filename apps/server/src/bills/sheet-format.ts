@@ -75,8 +75,11 @@ export const billSheet: FileFormat<Key, SheetBill> = {
     const amountCents = centsOf(row);
     // Offices list every home, also those with nothing to pay.
     if (amountCents === 0) return null;
+    const { building, entrance, number } = readUnitAddress(row);
     return {
-      ...readUnitAddress(row),
+      building,
+      entrance,
+      number,
       period: row.parse('period', billInput.shape.period),
       item: row.parse('item', billInput.shape.item),
       amountCents: row.parse('amount', billCents, amountCents),

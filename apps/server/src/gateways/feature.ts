@@ -6,13 +6,13 @@ import {
   type GatewayPairing,
 } from '@smart-community/core/gateways/api';
 import { phrase } from '@smart-community/core/phrase';
-import { HOUR, MINUTE, toIso } from '@smart-community/core/time';
-import { randomInt } from 'node:crypto';
+import { MINUTE, toIso } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { fetchPage } from '../platform/database/paging';
 import { isForeignKeyViolation, refuseOn, type Db, type Row, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
+import { PairingCodes } from '../platform/pairing';
 import type { RateLimit } from '../platform/rate-limits';
 import { fingerprint, newSecret } from '../platform/secrets';
 import type { Feature, Server } from '../platform/server';
@@ -20,13 +20,9 @@ import { watchGateways } from './presence';
 import { hostSimulators } from './simulated';
 import { createGatewayTable } from './tables';
 
-const PAIRING_LIFETIME = HOUR;
 const PAIRINGS_PER_CLIENT: RateLimit = { max: 60, per: 10 * MINUTE };
 /** No 0, O, 1 or I, since the code is read off one screen and typed on another. */
-const PAIRING_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-
-const pairingHashOf = (typed: string): string =>
-  fingerprint(typed.normalize('NFKC').toUpperCase().replace(/[\s-]/g, ''));
+const pairingCodes = new PairingCodes('23456789ABCDEFGHJKLMNPQRSTUVWXYZ', '-');
 
 function presentGateway(
   { id, name, keyHash, onlineUntil, lastSeenAt, simulated }: Row<'gateways'>,
@@ -52,17 +48,18 @@ function getGateway(db: Db, communityId: string, id: string): Promise<Row<'gatew
 }
 
 async function awaitPairing(tx: Tx, id: string): Promise<GatewayPairing> {
-  const group = (): string =>
-    Array.from({ length: 4 }, () => PAIRING_ALPHABET[randomInt(PAIRING_ALPHABET.length)]).join('');
-  const pairingCode = [group(), group(), group()].join('-');
-  const pairingExpiresAt = tx.now + PAIRING_LIFETIME;
+  const { pairingCode, unpaired } = pairingCodes.issue(tx.now);
   const gateway = await tx
     .updateTable('gateways')
-    .set({ keyHash: null, onlineUntil: 0, pairingHash: pairingHashOf(pairingCode), pairingExpiresAt })
+    .set(unpaired)
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...presentGateway(gateway, tx.now), pairingCode, pairingExpiresAt: toIso(pairingExpiresAt) };
+  return {
+    ...presentGateway(gateway, tx.now),
+    pairingCode,
+    pairingExpiresAt: toIso(unpaired.pairingExpiresAt),
+  };
 }
 
 function addGatewayRoutes({ router, store, clock, cluster, limiter, live }: Server): void {
@@ -129,7 +126,7 @@ function addGatewayRoutes({ router, store, clock, cluster, limiter, live }: Serv
       const { id, communityId } = await tx
         .updateTable('gateways')
         .set({ keyHash: fingerprint(key), pairingHash: null, pairingExpiresAt: null })
-        .where('pairingHash', '=', pairingHashOf(body.code))
+        .where('pairingHash', '=', pairingCodes.hashOf(body.code))
         .where('pairingExpiresAt', '>', tx.now)
         .returning(['id', 'communityId'])
         .executeTakeFirstOrThrow(gatewayProblems.wrongCode);

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/server';
 import { addClaimRoutes } from './claims';
-import { addListRoutes, followMembers } from './entries';
+import { addListRoutes } from './entries';
+import { followMembers } from './follow-members';
 import { addResidentImport } from './import';
 import { addPosterRoutes } from './poster';
 import { createListTable } from './tables';

@@ -47,7 +47,8 @@ export async function createListTable(db: AnyDb): Promise<void> {
     .addColumn('userId', 'text', mayReferTo('users'))
     .execute();
   await addIndex(db, 'listedResidents', ['unitId', 'phoneKey'], 'unique');
-  await addIndex(db, 'listedResidents', ['communityId', 'status', 'id']);
+  // With the searched columns, so that a search that finds little reads only the index.
+  await addIndex(db, 'listedResidents', ['communityId', 'status', 'id', 'name', 'email', 'phone', 'unitId']);
   await sql`create unique index "listedResidents_unitId_emailKey" on "listedResidents" ("unitId", "emailKey")
     where "emailKey" is not null`.execute(db);
   for (const column of ['phone', 'email', 'userId', 'endsAt']) {

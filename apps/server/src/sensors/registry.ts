@@ -5,7 +5,7 @@ import { phrase, type Phrase } from '@smart-community/core/phrase';
 import { sensorApi, sensorProblems, type SavedSensor, type Sensor } from '@smart-community/core/sensors/api';
 import { isCareDevice } from '@smart-community/core/sensors/reports';
 import { DAY, toIso } from '@smart-community/core/time';
-import type { Nullable, SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { audit } from '../audit/record';
 import { ensureSimulatedGateway } from '../gateways/simulated';
 import { addressOf } from '../people/members';
@@ -30,6 +30,12 @@ function selectSensors(db: Db, communityId: string): SensorQuery {
     .selectAll('sensors')
     .select(['simulated', 'building', 'entrance', 'number'])
     .where('sensors.communityId', '=', communityId) as unknown as SensorQuery;
+}
+
+/** The homes are found first, so that only matching sensors are joined to theirs. */
+function nameOrHomeMatches(communityId: string, search: string): Expression<SqlBool> {
+  const homes = sql`select id from units where "communityId" = ${communityId} and ${anyContains(['number'], search)}`;
+  return sql<SqlBool>`(${anyContains(['sensors.name'], search)} or "unitId" in (${homes}))`;
 }
 
 function getSensor(db: Db, communityId: string, id: string): Promise<Listed> {
@@ -85,7 +91,7 @@ export function addRegistryRoutes(server: Server): void {
   router.add(sensorApi.list, ({ caller, query }) => {
     const all = selectSensors(store.read, caller.communityId);
     return fetchPage(
-      query.search ? all.where(anyContains(['sensors.name', 'units.number'], query.search)) : all,
+      query.search ? all.where(nameOrHomeMatches(caller.communityId, query.search)) : all,
       { by: ['sensors.id'], direction: 'asc' },
       query,
       sensor => presentSensor(sensor, clock.now()),

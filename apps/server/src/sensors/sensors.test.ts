@@ -1,5 +1,6 @@
 import { alertApi } from '@smart-community/core/care/alerts';
 import { environmentApi } from '@smart-community/core/environment/api';
+import { unitApi } from '@smart-community/core/people/units';
 import { sensorApi } from '@smart-community/core/sensors/api';
 import { DAY, HOUR, MINUTE } from '@smart-community/core/time';
 import { randomUUID } from 'node:crypto';
@@ -174,4 +175,18 @@ test('staff cannot tell when someone last moved at home, and the built-in gatewa
   const broker = { transport: 'mqtt', address: '127.0.0.1:1', topic: 'air' };
   await expect(fitSensor(world, estate, 'indoor', broker)).rejects.toThrow('same network');
   await expect(fitSensor(world, estate, 'button')).rejects.toThrow('Choose the home');
+});
+
+test('staff find a sensor by part of its name or of its home’s number', async () => {
+  const estate = await world.estate();
+  const { admin } = estate;
+  const { id: unitId } = await admin.call(unitApi.create, { body: { building: '9', number: '907' } });
+  await fitSensor(world, estate, 'indoor', { name: 'Lobby 100%' });
+  await fitSensor(world, estate, 'button', { name: 'Bedside', unitId });
+  const found = async (search: string) =>
+    (await admin.call(sensorApi.list, { query: { search } })).items.map(({ name }) => name);
+  expect(await found('LOBBY')).toEqual(['Lobby 100%']);
+  expect(await found('%')).toEqual(['Lobby 100%']);
+  expect(await found('07')).toEqual(['Bedside']);
+  expect(await found('Garden')).toEqual([]);
 });

@@ -45,6 +45,9 @@ jest.mock('react-native-camera-kit', () => ({
   Camera: 'Camera',
   CameraType: {},
 }));
+require('react-native').NativeModules.RNCameraKitModule = {
+  requestDeviceCameraAuthorization: jest.fn(async () => true),
+};
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('@react-native-community/geolocation', () => ({
@@ -52,3 +55,11 @@ jest.mock('@react-native-community/geolocation', () => ({
   requestAuthorization: jest.fn(),
   getCurrentPosition: jest.fn((_found, failed) => failed({ code: 1, PERMISSION_DENIED: 1 })),
 }));
+
+// React Native has a FileReader, and Node does not.
+globalThis.FileReader = class {
+  async readAsDataURL(blob) {
+    this.result = `data:${blob.type};base64,${Buffer.from(await blob.arrayBuffer()).toString('base64')}`;
+    this.onload();
+  }
+};

@@ -21,6 +21,12 @@ export interface Outgoing {
 /** The last JSON reply that came with an ETag, by address. The server sends 304 while it still holds. */
 const tagged = new Map<string, { tag: string; reply: unknown }>();
 
+/** Android leaves a download's type empty, and the share sheet names the file by its type. */
+async function fileOf(response: Response): Promise<Blob> {
+  const content = await response.blob();
+  return content.slice(0, content.size, response.headers.get('content-type') ?? '');
+}
+
 /** One request, with no retry. Anything but a 2xx reply from our server is thrown as an `ApiFailure`. */
 export async function send(route: Route, request: Outgoing, accessToken?: string): Promise<unknown> {
   const settings = useSettings.getState();
@@ -56,7 +62,7 @@ export async function send(route: Route, request: Outgoing, accessToken?: string
       noteOnline(true);
       return known.reply;
     }
-    const reply = await (response.ok && route.reply === 'file' ? response.blob() : response.json());
+    const reply = await (response.ok && route.reply === 'file' ? fileOf(response) : response.json());
     noteOnline(true);
     if (!response.ok) throw new ApiFailure(response.status, reply.code, reply.message, reply.field);
     const tag = response.headers.get('etag');

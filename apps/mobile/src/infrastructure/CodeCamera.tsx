@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
-import { Camera, CameraType, type CameraApi } from 'react-native-camera-kit';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, CameraType } from 'react-native-camera-kit';
+import { mayUseCamera } from './camera-permission';
 
 export interface CodeCameraProps {
   /** Called again and again while a code stays in view. */
@@ -11,26 +12,15 @@ export interface CodeCameraProps {
 
 /** Fills its parent with the back camera's picture, and reads QR codes from it. */
 export function CodeCamera({ onCode, onUnavailable }: CodeCameraProps): ReactElement | null {
-  const camera = useRef<CameraApi>(null);
-  // iOS asks by itself when the camera starts.
-  const [mayStart, setMayStart] = useState(Platform.OS !== 'android');
+  const [mayStart, setMayStart] = useState(false);
   useEffect(() => {
-    if (Platform.OS === 'android') {
-      void PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA).then(answer =>
-        answer === PermissionsAndroid.RESULTS.GRANTED ? setMayStart(true) : onUnavailable(),
-      );
-    } else {
-      void camera.current?.checkDeviceCameraAuthorizationStatus().then(
-        // It answers -1 while the person has yet to be asked.
-        isAllowed => isAllowed === false && onUnavailable(),
-        onUnavailable,
-      );
-    }
+    mayUseCamera().then(isAllowed => (isAllowed ? setMayStart(true) : onUnavailable()), onUnavailable);
   }, [onUnavailable]);
   if (!mayStart) return null;
   return (
     <Camera
-      ref={camera}
+      // The library writes its defaults into its props. In a debug build React freezes those, unless a ref makes it copy them.
+      ref={null}
       style={StyleSheet.absoluteFill}
       cameraType={CameraType.Back}
       resizeMode="cover"

@@ -17,9 +17,11 @@ export async function showNotification({ channelName, ...content }: DeviceNotifi
     id: 'messages',
     name: channelName,
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
   await notifee.displayNotification({
     ...content,
+    ios: { sound: 'default' },
     android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
   });
 }

@@ -1,6 +1,6 @@
 import { PHOTO_MAX_EDGE } from '@smart-community/core/files/api';
-import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { mayUseCamera } from './camera-permission';
 
 export type PhotoSource = 'camera' | 'library';
 /** No URIs means that the person changed their mind. */
@@ -13,14 +13,8 @@ const shrunk = {
   quality: 0.8,
 } as const;
 
-// The manifest declares the camera, so Android wants the permission even for its own camera app.
-async function mayUseCamera(): Promise<boolean> {
-  return (
-    Platform.OS !== 'android' || (await PermissionsAndroid.request('android.permission.CAMERA')) === 'granted'
-  );
-}
-
 export async function pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhotos> {
+  // The manifest declares the camera, so Android wants the permission even for its own camera app.
   if (source === 'camera' && !(await mayUseCamera())) return { failure: 'denied' };
   const { assets = [], errorCode } = await (source === 'camera'
     ? launchCamera(shrunk)

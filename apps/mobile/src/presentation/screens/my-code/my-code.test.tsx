@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { Camera } from 'react-native-camera-kit';
 import QrSvg from 'react-native-qrcode-svg';
 import { coldStart, signInAs, standIn } from '../../../../testing/app';
@@ -15,7 +16,17 @@ test('the code that a phone signs passes a staff phone’s scanner', async () =>
 
   fireEvent.press(await screen.findByLabelText(/^Manage/));
   fireEvent.press(await screen.findByLabelText('Scan a code'));
-  await screen.findByText(/^Point the camera/);
-  fireEvent(screen.UNSAFE_getByType(Camera), 'readCode', { nativeEvent: { codeStringValue } });
+  const camera = await waitFor(() => screen.UNSAFE_getByType(Camera));
+  fireEvent(camera, 'readCode', { nativeEvent: { codeStringValue } });
   expect(await screen.findByText('May enter')).toBeTruthy();
+});
+
+test('a refused camera offers Settings instead of a black picture', async () => {
+  NativeModules.RNCameraKitModule.requestDeviceCameraAuthorization.mockResolvedValueOnce(false);
+  await signInAs((await standIn('/stand-in/scenario', {})).admin);
+  coldStart();
+  fireEvent.press(await screen.findByLabelText(/^Manage/));
+  fireEvent.press(await screen.findByLabelText('Scan a code'));
+  expect(await screen.findByLabelText('Open Settings')).toBeTruthy();
+  expect(screen.UNSAFE_queryByType(Camera)).toBeNull();
 });

@@ -22,8 +22,8 @@ export async function standIn(path: string, body?: object, accessToken = '') {
 
 export const pulses = async (doorId: string) => (await standIn(`/stand-in/doors/${doorId}`)).pulses;
 
-export async function signInAs({ accessToken, refreshToken }) {
-  changeSettings({ serverUrl, language: 'en' });
+export async function signInAs({ accessToken, refreshToken }, server = serverUrl) {
+  changeSettings({ serverUrl: server, language: 'en' });
   await beginSession({ accessToken, refreshToken });
 }
 

@@ -26,9 +26,17 @@ const visits = [
   ...Object.entries(innerScreens).flatMap(([name, ways]) => ways.map(way => [name, ...way])),
 ].map(([name, person, paramsFrom]) => ({ name, person, paramsFrom }));
 
+/** On a fast machine, all the visits to one demo would pass its limit on a person's requests in a minute. */
+const VISITS_PER_DEMO = 50;
 let demo;
-beforeAll(async () => void (demo = await startDemo()));
-afterAll(() => demo.stop());
+let visitCount = 0;
+afterAll(() => demo?.stop());
+
+async function readyDemo() {
+  if (visitCount++ % VISITS_PER_DEMO > 0) return;
+  await demo?.stop();
+  demo = await startDemo();
+}
 
 async function ask(path: string, init: RequestInit) {
   const response = await realFetch(demo.url + path, init);
@@ -96,6 +104,7 @@ test('every registered screen is opened below', () => {
 });
 
 test.each(visits)('$name mounts for the $person', async ({ name, person, paramsFrom }) => {
+  await readyDemo();
   const read = await signIn(person);
   const params = (await paramsFrom?.(read)) ?? {};
   const logged = jest.spyOn(console, 'error').mockClear();

@@ -1,6 +1,7 @@
 import { auditApi } from '@smart-community/core/audit/api';
 import { billApi } from '@smart-community/core/bills/api';
 import { lendItemApi } from '@smart-community/core/borrowing/api';
+import { cameraApi } from '@smart-community/core/cameras/api';
 import { conventionApi } from '@smart-community/core/conventions/api';
 import { eventApi } from '@smart-community/core/events/api';
 import { noticeApi } from '@smart-community/core/notices/api';
@@ -23,6 +24,7 @@ const bill = ({ residents }) => ({
 const creates = [
   ['bill', billApi.create, bill],
   ['item to borrow', lendItemApi.create, () => ({ name: 'Ladder', total: 1 })],
+  ['camera', cameraApi.create, () => ({ name: 'Gate', public: true, simulated: true })],
   ['convention', conventionApi.publish, () => ({ body: 'Be kind' })],
   [
     'event',

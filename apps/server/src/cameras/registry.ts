@@ -6,7 +6,6 @@ import {
   type CameraInput,
   type CameraSetup,
 } from '@smart-community/core/cameras/api';
-import { idOfRequest } from '@smart-community/core/ids';
 import { naturalKey } from '@smart-community/core/natural-key';
 import { phrase } from '@smart-community/core/phrase';
 import { randomUUID } from 'node:crypto';
@@ -17,6 +16,7 @@ import { fetchPage } from '../platform/database/paging';
 import { flag, type Row, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { camerasFor, getCamera, presentCamera, type CameraRow } from './queries';
 
 type Source = Pick<Row<'cameras'>, 'gatewayId' | 'address' | 'username' | 'password'>;
@@ -101,18 +101,20 @@ export function addRegistryRoutes(server: Server): void {
   );
 
   router.add(cameraApi.create, async ({ caller, body }) => {
-    const { communityId, userId } = caller;
     const source = await sourceOf(server, caller, body);
-    const id = body.requestId ? idOfRequest(userId, body.requestId) : randomUUID();
+    const id = idOfNew('camera', caller, body.requestId);
     return store.write(async tx => {
-      await tx
-        .insertInto('cameras')
-        .values({ ...detailsOf(body), ...source, id, communityId, streamId: randomUUID(), createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .execute();
+      const isNew = await insertOnce(tx, caller, 'cameras', {
+        ...detailsOf(body),
+        ...source,
+        id,
+        streamId: randomUUID(),
+      });
       const camera = await getCamera(tx, caller, id);
-      await audit(tx, caller, phrase(`Added camera ${camera.name}`, `添加了摄像头 ${camera.name}`));
-      announce(tx, camera);
+      if (isNew) {
+        await audit(tx, caller, phrase(`Added camera ${camera.name}`, `添加了摄像头 ${camera.name}`));
+        announce(tx, camera);
+      }
       return presentSetup(camera, tx.now);
     });
   });

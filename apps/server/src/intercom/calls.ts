@@ -1,16 +1,16 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { callApi, callProblems } from '@smart-community/core/intercom/calls';
 import { LONGEST_CALL, statusAt } from '@smart-community/core/intercom/status';
 import type { Part } from '@smart-community/core/streams/protocol';
 import { MINUTE } from '@smart-community/core/time';
-import { randomUUID } from 'node:crypto';
 import { findDoorToOpen } from '../doors/queries';
 import { unlockDoor } from '../doors/unlock';
+import { holdMembership } from '../people/hold-membership';
 import { homeOf, type Caller } from '../platform/caller';
 import { takeTurn, type Db } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { stewardOf } from '../steward/assignments';
 import { linkTo } from '../streams/tickets';
 import { isRung, partIn, presentCall, selectCalls, type NamedCall } from './queries';
@@ -43,9 +43,9 @@ export function addCallRoutes(server: Server): void {
   router.add(callApi.callSteward, ({ caller, body }) => {
     const { communityId, userId, sessionId } = caller;
     const { unitId, membershipId } = homeOf(caller, body.unitId);
-    const id = body.requestId ? idOfRequest(userId, body.requestId) : randomUUID();
+    const id = idOfNew('call', caller, body.requestId);
     return store.write(async tx => {
-      await takeTurn(tx, 'memberships', membershipId);
+      await holdMembership(tx, membershipId);
       const repeated = await findCall(tx, caller, id);
       if (repeated) return presentCall(repeated, caller, tx.now);
       const steward = await stewardOf(tx, unitId, tx.now);

@@ -211,3 +211,31 @@ test('a resident rings their steward once per request, and deleting the account 
   await expect.poll(() => page.socket.connected).toBe(false);
   expect(await historyOf(steward)).toEqual([]);
 });
+
+test('someone who rings their steward just as they are moved out leaves no call ringing', async () => {
+  const estate = await world.estate();
+  const { admin, residents } = estate;
+  const steward = await world.staff(estate, 'maintenance');
+  for (const { unitId } of residents) {
+    await admin.call(assignmentApi.assign, { body: { staffId: steward.userId, unitId } });
+    const leaver = await world.member(estate, { role: 'family', unitId });
+    await Promise.all([
+      admin.call(membershipApi.remove, { params: { id: leaver.membershipId } }),
+      leaver.call(callApi.callSteward, { body: {} }).catch(({ code }) => expect(code).toBe('not_member')),
+    ]);
+    expect(await currentOf(steward)).toEqual([]);
+  }
+});
+
+test('a station sent twice is one station, and only the later code pairs it', async () => {
+  const { admin, gateId } = await world.estate();
+  const body = { name: 'Lobby', doorId: gateId, requestId: 'once' };
+  const [lost, second] = [
+    await admin.call(stationApi.create, { body }),
+    await admin.call(stationApi.create, { body }),
+  ];
+  expect((await admin.call(stationApi.list)).items).toMatchObject([{ id: lost.id }]);
+  const pair = code => world.stranger.call(tabletApi.pair, { body: { code } });
+  await expect(pair(lost.pairingCode)).rejects.toThrow('wrong_pairing_code');
+  await pair(second.pairingCode.replaceAll(' ', '－'));
+});

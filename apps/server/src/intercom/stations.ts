@@ -1,26 +1,23 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { stationApi, type Station, type StationPairing } from '@smart-community/core/intercom/stations';
 import { phrase } from '@smart-community/core/phrase';
-import { HOUR, toIso } from '@smart-community/core/time';
+import { toIso } from '@smart-community/core/time';
 import type { SelectQueryBuilder } from 'kysely';
-import { randomInt, randomUUID } from 'node:crypto';
 import { audit } from '../audit/record';
 import { getDoor } from '../doors/registry';
 import type { Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import type { Db, Row, Tables, Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
-import { fingerprint } from '../platform/secrets';
+import { PairingCodes } from '../platform/pairing';
 import type { Server } from '../platform/server';
+import { idOfNew, insertOnce } from '../retries';
 import { endCalls } from './ringing';
-
-const PAIRING_LIFETIME = HOUR;
 
 export type StationRow = Row<'doorStations'> & { doorName: string };
 
-/** The code is digits only, for a tablet's keypad. */
-export const hashOfCode = (typed: string): string => fingerprint(typed.normalize('NFKC').replace(/\D/g, ''));
+/** Digits only, for a tablet's keypad. */
+export const stationCodes = new PairingCodes('0123456789', ' ');
 
 export function selectStations(db: Db): SelectQueryBuilder<Tables, 'doorStations' | 'doors', StationRow> {
   return db
@@ -60,20 +57,20 @@ export function addStationRoutes(server: Server): void {
 
   async function offerPairing(tx: Tx, caller: Caller, id: string): Promise<StationPairing> {
     const station = await interrupt(tx, caller, id);
-    const pairingCode = [1, 2, 3].map(() => String(randomInt(10_000)).padStart(4, '0')).join(' ');
-    const pairingExpiresAt = tx.now + PAIRING_LIFETIME;
-    const unpaired = {
-      keyHash: null,
-      onlineUntil: 0,
-      pairingHash: hashOfCode(pairingCode),
-      pairingExpiresAt,
-    };
+    const { pairingCode, unpaired } = stationCodes.issue(tx.now);
     await tx.updateTable('doorStations').set(unpaired).where('id', '=', id).execute();
     return {
       ...presentStation({ ...station, ...unpaired }, tx.now),
       pairingCode,
-      pairingExpiresAt: toIso(pairingExpiresAt),
+      pairingExpiresAt: toIso(unpaired.pairingExpiresAt),
     };
+  }
+
+  async function reset(tx: Tx, caller: Caller, id: string): Promise<StationPairing> {
+    const pairing = await offerPairing(tx, caller, id);
+    const { name } = pairing;
+    await audit(tx, caller, phrase(`Reset the key of door station ${name}`, `重置了门口机 ${name} 的密钥`));
+    return pairing;
   }
 
   router.add(stationApi.list, ({ caller, query }) =>
@@ -87,14 +84,11 @@ export function addStationRoutes(server: Server): void {
 
   router.add(stationApi.create, ({ caller, body: { name, doorId, requestId } }) =>
     store.write(async tx => {
-      const { communityId, userId } = caller;
-      const door = await getDoor(tx, communityId, doorId);
-      const id = requestId ? idOfRequest(userId, requestId) : randomUUID();
-      await tx
-        .insertInto('doorStations')
-        .values({ id, communityId, name, doorId, onlineUntil: 0, createdAt: tx.now })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .execute();
+      const door = await getDoor(tx, caller.communityId, doorId);
+      const id = idOfNew('station', caller, requestId);
+      const isNew = await insertOnce(tx, caller, 'doorStations', { id, name, doorId, onlineUntil: 0 });
+      // A retry's first reply was lost, and its code with it, so it is a reset.
+      if (!isNew) return reset(tx, caller, id);
       await audit(
         tx,
         caller,
@@ -118,14 +112,7 @@ export function addStationRoutes(server: Server): void {
     }),
   );
 
-  router.add(stationApi.reset, ({ caller, params }) =>
-    store.write(async tx => {
-      const pairing = await offerPairing(tx, caller, params.id);
-      const { name } = pairing;
-      await audit(tx, caller, phrase(`Reset the key of door station ${name}`, `重置了门口机 ${name} 的密钥`));
-      return pairing;
-    }),
-  );
+  router.add(stationApi.reset, ({ caller, params }) => store.write(tx => reset(tx, caller, params.id)));
 
   router.add(stationApi.remove, ({ caller, params }) =>
     store.write(async tx => {

@@ -15,7 +15,7 @@ import type { Server } from '../platform/server';
 import { linkTo } from '../streams/tickets';
 import type { CallRow } from './queries';
 import { endCalls, ring } from './ringing';
-import { hashOfCode, selectStations, showStations, type StationRow } from './stations';
+import { selectStations, showStations, stationCodes, type StationRow } from './stations';
 
 /** The page checks in every half minute. */
 const SILENCE_ALLOWED = 75 * SECOND;
@@ -72,7 +72,7 @@ export function addTabletRoutes(server: Server): void {
       const { communityId } = await tx
         .updateTable('doorStations')
         .set({ keyHash: fingerprint(key), pairingHash: null, pairingExpiresAt: null })
-        .where('pairingHash', '=', hashOfCode(body.code))
+        .where('pairingHash', '=', stationCodes.hashOf(body.code))
         .where('pairingExpiresAt', '>', tx.now)
         .returning('communityId')
         .executeTakeFirstOrThrow(gatewayProblems.wrongCode);

@@ -1,5 +1,4 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import {
   MAX_PLACE_KM,
   MAX_PLACES,
@@ -10,7 +9,6 @@ import {
 } from '@smart-community/core/nearby/api';
 import { convert, metresBetween, pointOf } from '@smart-community/core/nearby/geo';
 import { phrase, type Phrase } from '@smart-community/core/phrase';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { getCommunity } from '../communities/queries';
 import type { Caller } from '../platform/caller';
@@ -18,6 +16,7 @@ import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Db, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 
 const columns = ['id', 'name', 'category', 'address', 'lat', 'lng'] as const;
 
@@ -49,8 +48,8 @@ export function addPlaceRoutes({ router, store, live }: Server): void {
 
   router.add(placeApi.create, ({ caller, body }) =>
     store.write(async tx => {
-      const { userId, communityId } = caller;
-      const id = body.requestId ? idOfRequest(userId, `place ${communityId} ${body.requestId}`) : newId();
+      const { communityId } = caller;
+      const id = idOfNew('place', caller, body.requestId);
       const details = await readPlace(tx, communityId, body);
       await takeTurn(tx, 'communities', communityId);
       const others = await tx

@@ -5,12 +5,12 @@ import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { notify, notifyStaff } from '../inbox/notify';
 import { holdParticipant } from '../people/hold-membership';
-import type { PhotoAudience } from '../photos/attach';
+import { photoIdsOf, showPhotos } from '../photos/attach';
 import { fetchPage } from '../platform/database/paging';
 import { flag, takeTurn, type Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
-import { announceFeed, getPost, photoIdsOf, presentPost, selectPosts, type PostRow } from './queries';
+import { announceFeed, getPost, presentPost, selectPosts, type PostRow } from './queries';
 
 const REPORTS_PER_PERSON: RateLimit = { max: 30, per: DAY };
 const EXCERPT_LENGTH = 60;
@@ -42,14 +42,7 @@ async function setHidden(server: Server, tx: Tx, post: PostRow, hidden: boolean)
     .set({ hidden: flag(hidden) })
     .where('id', '=', post.id)
     .execute();
-  const audience: PhotoAudience = { access: hidden ? 'posts.moderate' : 'member' };
-  const photoIds = photoIdsOf(post);
-  if (photoIds.length > 0)
-    await tx
-      .updateTable('photos')
-      .set({ audience: JSON.stringify(audience) })
-      .where('id', 'in', photoIds)
-      .execute();
+  await showPhotos(tx, photoIdsOf(post), { access: hidden ? 'posts.moderate' : 'member' });
   announceFeed(server, tx, post.communityId);
 }
 

@@ -5,7 +5,7 @@ import { DAY } from '@smart-community/core/time';
 import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { holdParticipant } from '../people/hold-membership';
-import { attachPhotos, deletePhotos } from '../photos/attach';
+import { attachPhotos, deletePhotos, photoIdsOf } from '../photos/attach';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
@@ -18,7 +18,6 @@ import {
   getVisiblePost,
   holdVisiblePost,
   moderates,
-  photoIdsOf,
   presentPost,
   selectPosts,
 } from './queries';

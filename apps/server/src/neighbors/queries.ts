@@ -4,6 +4,7 @@ import { postApi, type Post } from '@smart-community/core/neighbors/api';
 import { may } from '@smart-community/core/people/permissions';
 import { toIso } from '@smart-community/core/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { photoIdsOf } from '../photos/attach';
 import type { Caller } from '../platform/caller';
 import { takeTurn, type Db, type Row, type Tables, type Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
@@ -13,7 +14,6 @@ type Counts = Record<'likes' | 'comments' | 'reports' | 'myLikes' | 'myReports',
 export type PostRow = Row<'posts'> & Counts & { authorName: string };
 
 export const moderates = ({ title }: Caller): boolean => may(title, 'posts.moderate');
-export const photoIdsOf = ({ photoIds }: Row<'posts'>): string[] => JSON.parse(photoIds) as string[];
 
 // Counted, not stored, so that an erased account leaves no total wrong.
 function countOf(table: keyof Tables, condition = sql``): RawBuilder<number> {

@@ -11,7 +11,7 @@ export interface PhotoAudience {
   workerId?: string;
 }
 
-/** Shows the owner's uploads to an audience. A photo keeps the one audience that it first got. */
+/** Shows the owner's uploads to an audience. One that already has another audience is refused. */
 export async function attachPhotos(
   tx: Tx,
   owner: { userId: string; communityId: string },
@@ -28,6 +28,21 @@ export async function attachPhotos(
     .where(where => where.or([where('communityId', 'is', null), where.and(attachment)]))
     .executeTakeFirst();
   if (Number(attached.numUpdatedRows) < new Set(photoIds).size) throw photoProblems.missing();
+}
+
+/** For a row that keeps its photos as a JSON list. */
+export function photoIdsOf({ photoIds }: { photoIds: string }): string[] {
+  return JSON.parse(photoIds) as string[];
+}
+
+/** Gives attached photos another audience, when that of whatever shows them changes. */
+export async function showPhotos(tx: Tx, photoIds: string[], audience: PhotoAudience): Promise<void> {
+  if (photoIds.length === 0) return;
+  await tx
+    .updateTable('photos')
+    .set({ audience: JSON.stringify(audience) })
+    .where('id', 'in', photoIds)
+    .execute();
 }
 
 export async function deletePhotos(tx: Tx, photoIds: string[]): Promise<void> {

@@ -4,7 +4,7 @@ import type { UnitAddress } from '@smart-community/core/people/units';
 import { rentalApi, type Listing } from '@smart-community/core/rentals/api';
 import { toIso } from '@smart-community/core/time';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { deletePhotos } from '../photos/attach';
+import { deletePhotos, photoIdsOf } from '../photos/attach';
 import type { Db, Row, Tables, Tx } from '../platform/database/store';
 import { rooms } from '../platform/live';
 import type { Server } from '../platform/server';
@@ -39,7 +39,7 @@ export function presentListing(row: ListingRow): Listing {
   return {
     ...{ id, unitId, ownerId, rentCents, areaM2, status, rooms: row.rooms },
     unit: { building, entrance, number },
-    photos: (JSON.parse(row.photoIds) as string[]).map(photoUrl),
+    photos: photoIdsOf(row).map(photoUrl),
     createdAt: toIso(row.createdAt),
   };
 }
@@ -61,7 +61,7 @@ export async function closeListings(
     .returning(['id', 'communityId', 'photoIds'])
     .execute();
   for (const { id, communityId, photoIds } of closed) {
-    await deletePhotos(tx, JSON.parse(photoIds) as string[]);
+    await deletePhotos(tx, photoIdsOf({ photoIds }));
     await tx.updateTable('rentalListings').set({ photoIds: '[]' }).where('id', '=', id).execute();
     announceListings(server, tx, communityId);
   }

@@ -5,13 +5,13 @@ import { deskReaders, type TicketStatus } from '@smart-community/core/tickets/ru
 import { ticketLabel, ticketStatusNames } from '@smart-community/core/tickets/wording';
 import type { SelectQueryBuilder } from 'kysely';
 import { audit } from '../audit/record';
-import type { PhotoAudience } from '../photos/attach';
+import { photoIdsOf, showPhotos } from '../photos/attach';
 import type { Caller } from '../platform/caller';
 import { fetchPage } from '../platform/database/paging';
 import { takeTurn, type Db, type Tables, type Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import { claimTicket, moveTicket, tellPeople } from './changes';
-import { photoIdsOf, presentTicket, selectTickets, summarise, type TicketRow } from './queries';
+import { presentTicket, selectTickets, summarise, type TicketRow } from './queries';
 
 interface Worker {
   id: string;
@@ -43,14 +43,8 @@ async function holdWorker(tx: Tx, communityId: string, userId: string): Promise<
 
 /** A complaint's photos are for managers, and for whoever has the job now. */
 async function showPhotosTo(tx: Tx, ticket: TicketRow, workerId: string): Promise<void> {
-  const photoIds = photoIdsOf(ticket);
-  if (ticket.desk !== 'feedback' || photoIds.length === 0) return;
-  const audience: PhotoAudience = { access: 'tickets.manage', workerId };
-  await tx
-    .updateTable('photos')
-    .set({ audience: JSON.stringify(audience) })
-    .where('id', 'in', photoIds)
-    .execute();
+  if (ticket.desk === 'feedback')
+    await showPhotos(tx, photoIdsOf(ticket), { access: 'tickets.manage', workerId });
 }
 
 const news = {

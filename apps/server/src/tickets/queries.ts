@@ -7,6 +7,7 @@ import { maySeeTicket, statusAt } from '@smart-community/core/tickets/rules';
 import { ticketLabel } from '@smart-community/core/tickets/wording';
 import { toIso } from '@smart-community/core/time';
 import type { SelectQueryBuilder } from 'kysely';
+import { photoIdsOf } from '../photos/attach';
 import type { Caller } from '../platform/caller';
 import type { Db, Row, Tables } from '../platform/database/store';
 
@@ -31,8 +32,6 @@ export async function getTicket(db: Db, caller: Caller, id: string, now: number)
   if (!ticket || !maySeeTicket(ticket, caller)) throw problems.notFound();
   return { ...ticket, status: statusAt(ticket, now) };
 }
-
-export const photoIdsOf = (ticket: Row<'tickets'>): string[] => JSON.parse(ticket.photoIds) as string[];
 
 /** "Repair · Plumbing · Building 3 · 1202". What the resident wrote stays out of messages and the audit trail. */
 export const describeTicket = (ticket: TicketRow): Phrase =>

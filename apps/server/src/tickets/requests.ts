@@ -1,4 +1,3 @@
-import { idOfRequest } from '@smart-community/core/ids';
 import { phrase } from '@smart-community/core/phrase';
 import {
   MAX_OPEN_TICKETS,
@@ -10,7 +9,6 @@ import {
 import { deskOf, deskReaders } from '@smart-community/core/tickets/rules';
 import { ticketLabel } from '@smart-community/core/tickets/wording';
 import { DAY } from '@smart-community/core/time';
-import { v7 as newId } from 'uuid';
 import { audit } from '../audit/record';
 import { holdMembership } from '../people/hold-membership';
 import { attachPhotos } from '../photos/attach';
@@ -19,6 +17,7 @@ import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { announceTicket, claimTicket, moveTicket, tellOffice, tellPeople } from './changes';
 import { getTicket, presentTicket, selectTickets, summarise, type TicketRow } from './queries';
 
@@ -29,7 +28,7 @@ async function storeTicket(server: Server, tx: Tx, caller: Caller, input: Ticket
   const { userId, communityId } = caller;
   const { requestId, photos, unitId: chosenUnitId, ...details } = input;
   const { membershipId, unitId } = homeOf(caller, chosenUnitId);
-  const id = requestId ? idOfRequest(userId, `ticket ${communityId} ${requestId}`) : newId();
+  const id = idOfNew('ticket', caller, requestId);
   await holdMembership(tx, membershipId);
   const own = tx
     .selectFrom('tickets')
@@ -64,7 +63,7 @@ async function storeReply(
   { requestId, text }: { requestId?: string | undefined; text: string },
 ): Promise<void> {
   const { userId, communityId } = caller;
-  const id = requestId ? idOfRequest(userId, `ticket reply ${ticket.id} ${requestId}`) : newId();
+  const id = idOfNew(`ticket reply ${ticket.id}`, caller, requestId);
   const earlier = await tx
     .selectFrom('ticketReplies')
     .select(['id', 'userId'])

@@ -1,11 +1,9 @@
 import { problems } from '@smart-community/core/api/problem';
-import { idOfRequest } from '@smart-community/core/ids';
 import { unitLabel } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import { DAY } from '@smart-community/core/time';
 import { MAX_VEHICLES, vehicleApi, vehicleProblems } from '@smart-community/core/vehicles/api';
 import { plateKey } from '@smart-community/core/vehicles/plate';
-import { v7 as newId } from 'uuid';
 import { notifyStaff } from '../inbox/notify';
 import { holdMembership } from '../people/hold-membership';
 import { homeOf, type Caller } from '../platform/caller';
@@ -13,6 +11,7 @@ import { fetchPage } from '../platform/database/paging';
 import { isUniqueViolation, refuseOn, type Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
+import { idOfNew } from '../retries';
 import { announceVehicles, claimVehicle, presentVehicle, selectVehicles, type VehicleRow } from './queries';
 
 /** Each new plate sends the managers a message. */
@@ -52,7 +51,7 @@ export function addOwnerRoutes(server: Server): void {
   router.add(vehicleApi.create, ({ caller, body: { requestId, unitId: chosenUnitId, ...details } }) => {
     const { userId, communityId } = caller;
     const { membershipId, unitId } = homeOf(caller, chosenUnitId);
-    const id = requestId ? idOfRequest(userId, `vehicle ${communityId} ${requestId}`) : newId();
+    const id = idOfNew('vehicle', caller, requestId);
     limiter.spend(CHANGES_PER_PERSON, userId);
     return store.write(async tx => {
       await holdMembership(tx, membershipId);

@@ -17,7 +17,7 @@ export const userSchema = z.object({
 });
 export type User = z.output<typeof userSchema>;
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   user: userSchema,
   communities: z.array(communitySchema),
   /** Pending, active and rejected ones. */

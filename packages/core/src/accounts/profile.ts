@@ -7,7 +7,7 @@ import { isEmail, signInAddress } from './address';
 import { userSchema } from './api';
 import { signInApi } from './sign-in';
 
-export const signedInPhoneSchema = z.object({
+const signedInPhoneSchema = z.object({
   id,
   deviceName: z.string(),
   isThisOne: z.boolean(),

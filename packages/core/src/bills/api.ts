@@ -27,7 +27,7 @@ export type BillStatus = (typeof billStatuses)[number];
 /** These count towards the unpaid total. */
 export const owedStatuses: BillStatus[] = ['unpaid', 'claimed'];
 
-export const billSchema = z.object({
+const billSchema = z.object({
   id,
   unitId: id,
   unit: unitAddressSchema,
@@ -167,7 +167,7 @@ export const billApi = {
   import: importRoute('bills', 'bills.manage'),
 };
 
-export const paymentMethodSchema = z.object({
+const paymentMethodSchema = z.object({
   id,
   name: z.string(),
   instructions: z.string(),

@@ -24,7 +24,7 @@ export const lendItemInput = z.object({
   requestId,
 });
 
-export const lendItemSchema = z.object({
+const lendItemSchema = z.object({
   id,
   name: z.string(),
   note: z.string(),
@@ -39,7 +39,7 @@ export const loanInput = z.object({ itemId: id, dueDate: calendarDate, requestId
 export const loanStatuses = ['requested', 'out', 'overdue', 'returned'] as const;
 export type LoanStatus = (typeof loanStatuses)[number];
 
-export const loanSchema = z.object({
+const loanSchema = z.object({
   id,
   itemId: id,
   itemName: z.string(),

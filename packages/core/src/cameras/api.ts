@@ -9,7 +9,7 @@ import { readCameraAddress, writeCameraAddress } from './address';
 
 export const MAX_STREAMS_PER_PERSON = 4;
 
-export const cameraSchema = z.object({
+const cameraSchema = z.object({
   id,
   communityId: id,
   name: z.string(),

@@ -27,7 +27,7 @@ export const threadSchema = z.object({
 });
 export type Thread = z.output<typeof threadSchema>;
 
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id,
   threadId: id,
   /** Counts from 1 within the thread. */

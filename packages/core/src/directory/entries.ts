@@ -44,7 +44,7 @@ const shiftSchema = lineSchema.extend({ hours: weeklyHoursSchema });
 export type Shift = z.output<typeof shiftSchema>;
 
 /** From `first` to `last` inclusive, these times replace the weekly hours. Without times, it is closed. */
-export const holidaySchema = z.object({
+const holidaySchema = z.object({
   first: calendarDate,
   last: calendarDate,
   from: timeOfDay.nullable(),

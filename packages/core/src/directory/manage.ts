@@ -103,7 +103,7 @@ export const entryInput = z.object({ ...entryFields, requestId }).transform(tidi
 export type EntryInput = z.input<typeof entryInput>;
 export type EntryDetails = Omit<z.output<typeof entryInput>, 'requestId'>;
 
-export const phoneReportSchema = z.object({
+const phoneReportSchema = z.object({
   id,
   phoneId: id,
   reporter: z.string(),

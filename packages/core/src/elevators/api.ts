@@ -17,7 +17,7 @@ export const elevatorSchema = z.object({
 });
 export type Elevator = z.output<typeof elevatorSchema>;
 
-export const elevatorCallSchema = z.object({
+const elevatorCallSchema = z.object({
   id,
   elevatorId: id,
   floor: z.int(),

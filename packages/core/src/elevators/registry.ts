@@ -70,7 +70,7 @@ export const elevatorInput = z.object({
   requestId,
 });
 
-export const registeredElevatorSchema = elevatorSchema.extend({
+const registeredElevatorSchema = elevatorSchema.extend({
   building: z.string().nullable(),
   entrance: z.string(),
   board: relayBoardSchema.nullable(),

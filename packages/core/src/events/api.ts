@@ -25,7 +25,7 @@ export const eventInput = z.object({
   requestId,
 });
 
-export const eventSchema = z.object({
+const eventSchema = z.object({
   id,
   title: z.string(),
   startsAt: instant,

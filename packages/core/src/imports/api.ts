@@ -13,7 +13,7 @@ export const importLimits = {
   errors: 200,
 };
 
-export const importReportSchema = z.object({
+const importReportSchema = z.object({
   created: z.number(),
   updated: z.number(),
   unchanged: z.number(),

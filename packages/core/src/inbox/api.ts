@@ -16,12 +16,12 @@ export const inboxTopics = [
 export type InboxTopic = (typeof inboxTopics)[number];
 
 /** The app screen that a message leads to. */
-export const screenLinkSchema = z.object({
+const screenLinkSchema = z.object({
   screen: z.string(),
   params: z.record(z.string(), z.string()).optional(),
 });
 
-export const inboxMessageSchema = z.object({
+const inboxMessageSchema = z.object({
   id,
   communityId: id,
   topic: z.enum(inboxTopics),

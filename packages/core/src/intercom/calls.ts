@@ -10,7 +10,7 @@ import { callStatuses } from './status';
 export const callKinds = ['home', 'gatehouse', 'steward'] as const;
 export type CallKind = (typeof callKinds)[number];
 
-export const intercomCallSchema = z.object({
+const intercomCallSchema = z.object({
   id,
   communityId: id,
   kind: z.enum(callKinds),

@@ -7,7 +7,7 @@ import { unitNumber } from '../people/units';
 import { streamLinkSchema } from '../streams/api';
 import { callStatuses } from './status';
 
-export const stationSchema = z.object({
+const stationSchema = z.object({
   id,
   name: z.string(),
   doorId: id,

@@ -26,7 +26,7 @@ export const listingSchema = z.object({
 export type Listing = z.output<typeof listingSchema>;
 
 /** The same entry, as it is offered to the person. */
-export const listedHomeSchema = z.object({ ...place, communityId: id, communityName: z.string() });
+const listedHomeSchema = z.object({ ...place, communityId: id, communityName: z.string() });
 export type ListedHome = z.output<typeof listedHomeSchema>;
 
 export const listingApi = {

@@ -30,7 +30,7 @@ export const commentInput = z.object({ text: text(500), requestId });
 
 const written = { id, userId: id, authorName: z.string(), text: z.string(), createdAt: instant };
 
-export const postSchema = z.object({
+const postSchema = z.object({
   ...written,
   /** Photo URLs. Each also has a thumbnail. */
   images: z.array(z.string()),
@@ -44,7 +44,7 @@ export const postSchema = z.object({
 });
 export type Post = z.output<typeof postSchema>;
 
-export const commentSchema = z.object({ ...written, postId: id });
+const commentSchema = z.object({ ...written, postId: id });
 export type PostComment = z.output<typeof commentSchema>;
 
 export const postApi = {

@@ -9,7 +9,7 @@ import { memberSchema } from './memberships';
 export const PROOF_LIFETIME = 30 * DAY;
 export const MAX_APPROVED_AT_ONCE = 100;
 
-export const applicantSchema = memberSchema.extend({
+const applicantSchema = memberSchema.extend({
   /** The names of those who live in the home now. */
   livingThere: z.array(z.string()),
   otherApplicants: z.number(),

@@ -22,7 +22,7 @@ export const housemateSchema = membershipSchema
   });
 export type Housemate = z.output<typeof housemateSchema>;
 
-export const householdSchema = z.object({
+const householdSchema = z.object({
   unitId: id,
   unit: unitAddressSchema,
   isVacant: z.boolean(),

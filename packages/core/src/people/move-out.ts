@@ -5,7 +5,7 @@ import { housemateSchema } from './households';
 
 const doorSchema = z.object({ id, name: z.string() });
 
-export const moveOutPreviewSchema = z.object({
+const moveOutPreviewSchema = z.object({
   /** The member first, then whoever leaves with them. */
   people: z.array(housemateSchema),
   /** Others who live there and are not affected. */

@@ -44,7 +44,7 @@ export function unitLabel({ building, entrance, number }: UnitAddress): Phrase {
   return joinPhrases([buildingLabel(building, entrance), number]);
 }
 
-export const unitSchema = unitAddressSchema.extend({
+const unitSchema = unitAddressSchema.extend({
   id,
   communityId: id,
   areaM2: z.number().nullable(),

@@ -9,11 +9,11 @@ import { MAX_OPEN_ORDERS, MAX_SERVICE_ITEMS, orderStatuses } from './rules';
 
 const cents = z.int().min(0).max(MAX_CENTS);
 
-export const serviceItemSchema = z.object({ id, name: z.string(), priceCents: z.number() });
+const serviceItemSchema = z.object({ id, name: z.string(), priceCents: z.number() });
 export type ServiceItem = z.output<typeof serviceItemSchema>;
 export const serviceItemInput = z.object({ name: text(60), priceCents: cents, requestId });
 
-export const serviceOrderSchema = z.object({
+const serviceOrderSchema = z.object({
   id,
   itemId: id,
   userId: id,

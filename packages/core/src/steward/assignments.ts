@@ -7,7 +7,7 @@ import { buildingLabel, buildingName, unitAddressSchema, unitLabel } from '../pe
 import type { Phrase } from '../phrase';
 import { stewardPhoneSchema } from './api';
 
-export const assignmentSchema = z.object({
+const assignmentSchema = z.object({
   id,
   staffId: id,
   staffName: z.string(),

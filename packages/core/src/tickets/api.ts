@@ -15,7 +15,7 @@ export const MAX_OPEN_TICKETS = 20;
 export const MAX_TICKET_REPLIES = 100;
 export const MAX_RATING = 5;
 
-export const ticketSummarySchema = z.object({
+const ticketSummarySchema = z.object({
   id,
   kind: z.enum(ticketKinds),
   userId: id,
@@ -37,7 +37,7 @@ export const ticketSummarySchema = z.object({
 });
 export type TicketSummary = z.output<typeof ticketSummarySchema>;
 
-export const ticketSchema = ticketSummarySchema.extend({
+const ticketSchema = ticketSummarySchema.extend({
   /** Oldest first. `name` is the assignee's on an `assigned` step, and null where nobody took the step. */
   timeline: z.array(z.object({ status: z.enum(ticketStatuses), name: z.string().nullable(), at: instant })),
   replies: z.array(z.object({ by: id, name: z.string(), text: z.string(), at: instant })),

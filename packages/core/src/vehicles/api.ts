@@ -16,7 +16,7 @@ export const MAX_PLATE_MATCHES = 20;
 export const vehicleStatuses = ['pending', 'approved'] as const;
 export type VehicleStatus = (typeof vehicleStatuses)[number];
 
-export const vehicleSchema = z.object({
+const vehicleSchema = z.object({
   id,
   userId: id,
   userName: z.string(),
@@ -36,7 +36,7 @@ export const vehicleInput = vehicleDetails.extend({ requestId, unitId: id.nullis
 export const vehicleRemoval = z.object({ reason: orNone(text(200)) });
 
 /** What a guard may know of a pass: never its code or PIN. */
-export const visitingCarSchema = z.object({
+const visitingCarSchema = z.object({
   id,
   plate: z.string(),
   visitorName: z.string(),

@@ -33,7 +33,7 @@ export const venueInput = z
     because('Must be at least 30 minutes after opening', '须至少晚于开放时间 30 分钟', ['openTo']),
   );
 
-export const venueSchema = z.object({
+const venueSchema = z.object({
   id,
   name: z.string(),
   openFrom: z.string(),
@@ -42,7 +42,7 @@ export const venueSchema = z.object({
 });
 export type Venue = z.output<typeof venueSchema>;
 
-export const bookingSchema = z.object({
+const bookingSchema = z.object({
   id,
   venueId: id,
   venueName: z.string(),

@@ -4,6 +4,7 @@ import { titleRanks } from '@smart-community/core/people/permissions';
 import { phrase } from '@smart-community/core/phrase';
 import { HOUR, toIso } from '@smart-community/core/time';
 import { audit } from '../audit/record';
+import { selectInvitations } from '../households/invitations';
 import { notify } from '../inbox/notify';
 import type { Caller } from '../platform/caller';
 import type { Db, Tx } from '../platform/database/store';
@@ -27,6 +28,16 @@ export async function mayVouchFor(db: Db, vouch: Vouch, address: string): Promis
     .where('status', 'in', ['pending', 'active'])
     .execute();
   return memberships.every(membership => vouchCovers(vouch, membership));
+}
+
+/** A newcomer would sign in and find nothing, since a vouched sign-in cannot see such an invitation. */
+async function isInvitedTooHigh(tx: Tx, vouch: Vouch, address: string): Promise<boolean> {
+  if (await findUser(tx, address)) return false;
+  const invitations = await selectInvitations(tx, tx.now)
+    .where('address', '=', address)
+    .where('invitations.communityId', '=', vouch.vouchedBy)
+    .execute();
+  return invitations.some(invitation => !vouchCovers(vouch, invitation));
 }
 
 async function warnHousehold(server: Server, tx: Tx, caller: Caller, address: string): Promise<void> {
@@ -61,6 +72,7 @@ export function addOfficeCodeRoute(server: Server): void {
     return server.store.write(async tx => {
       const vouch = { vouchedBy: caller.communityId, voucherRank: titleRanks[caller.title!] };
       if (!(await mayVouchFor(tx, vouch, to))) throw signInProblems.noOfficeCode();
+      if (await isInvitedTooHigh(tx, vouch, to)) throw signInProblems.invitedTooHigh();
       const code = await issueCode(tx, to, vouch);
       const shown = displayAddress(to);
       await audit(tx, caller, phrase(`Issued a sign-in code for ${shown}`, `为 ${shown} 发放了登录验证码`));

@@ -23,3 +23,9 @@ test('with no way to send a code, a second admin comes in as the manual says', a
   const second = world.actor(await world.stranger.call(signInApi.recover, { body: { token } }));
   expect((await second.call(auditApi.list)).items.length).toBeGreaterThan(0);
 });
+
+test('an office code that could not accept a newcomer’s invitation is refused, with what to do', async () => {
+  const [{ admin }, to] = [await world.estate(), freshEmail()];
+  await admin.call(staffApi.invite, { body: { name: 'Zhao', to, title: 'admin' } });
+  await expect(admin.call(signInApi.officeCode, { body: { to } })).rejects.toThrow('a title below yours');
+});

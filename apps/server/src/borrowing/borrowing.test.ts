@@ -39,6 +39,7 @@ test('a request sets an item aside, staff hand it over once, and its return free
   } = estate;
   const guard = await world.staff(estate, 'guard');
   const [params] = await Promise.all([1, 2].map(() => ask(person, 3, { requestId: 'once' })));
+  expect(await inbox(guard)).toEqual(['A request to borrow']);
   expect(await desk('requested')).toMatchObject([{ userId: person.userId, itemName: 'Ladder', place: {} }]);
   await expect(ask(other)).rejects.toMatchObject({ code: 'none_available' });
   await expect(guard.call(loanApi.takeBack, { params })).rejects.toMatchObject({ code: 'not_out' });

@@ -2,10 +2,11 @@ import { problems } from '@smart-community/core/api/problem';
 import { loanApi, loanProblems, MAX_LOAN_DAYS, MAX_OPEN_LOANS } from '@smart-community/core/borrowing/api';
 import { may } from '@smart-community/core/people/permissions';
 import { endOfLastDay } from '@smart-community/core/people/terms';
-import { phrase } from '@smart-community/core/phrase';
+import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { addDays, HOUR, localTime } from '@smart-community/core/time';
 import { audit } from '../audit/record';
 import { timeZoneOf } from '../communities/queries';
+import { notifyStaff } from '../inbox/notify';
 import { holdParticipant } from '../people/hold-membership';
 import { fetchPage } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
@@ -76,7 +77,16 @@ export function addRequestRoutes(server: Server): void {
         .values({ id, communityId, itemId, userId, stage: 'requested', dueDate, dueAt, createdAt: tx.now })
         .execute();
       announceLoan(server, tx, caller);
-      return presentLoan(await holdLoan(tx, communityId, id), tx.now);
+      const loan = await holdLoan(tx, communityId, id);
+      await notifyStaff(server, tx, {
+        communityId,
+        permission: 'amenities.serve',
+        topic: 'office',
+        title: phrase('A request to borrow', '有新的借用申请'),
+        body: joinPhrases([loan.itemName]),
+        link: { screen: 'LendingDesk' },
+      });
+      return presentLoan(loan, tx.now);
     });
   });
 

@@ -71,9 +71,9 @@ test('a demotion withdraws the invitations that the old title sent', async () =>
 test('a sign-in with an office code takes only this community’s invitations, below the clerk’s title', async () => {
   const [estate, other] = [await world.estate(), await world.estate()];
   const manager = await world.staff(estate, 'manager');
-  const { id, to } = await invite(estate.admin, 'manager');
-  await invite(other.admin, 'guard', { to });
+  const { to } = await invite(other.admin, 'guard');
   const { code } = await manager.call(signInApi.officeCode, { body: { to } });
+  const { id } = await invite(estate.admin, 'manager', { to });
   const vouched = world.actor(await world.stranger.call(signInApi.verify, { body: { to, code } }));
   expect((await vouched.call(invitationApi.mine)).items).toEqual([]);
   await refused(vouched.call(invitationApi.accept, { params: { id } }), 'not_found');

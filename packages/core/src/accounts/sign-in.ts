@@ -106,6 +106,12 @@ export const signInProblems = {
     'An office code cannot be issued for staff of your title or above, or for a member of another community',
     '不能为同级或更高职务的员工、或其他小区的成员发放验证码',
   ),
+  invitedTooHigh: problem(
+    409,
+    'invited_too_high',
+    'A code from you could not accept their invitation. Invite them with a title below yours, and raise it once they have joined',
+    '您发放的验证码无法用于接受该邀请。请先以低于您的职务邀请，待其加入后再调整职务',
+  ),
   deadLink: problem(
     410,
     'dead_link',

@@ -54,8 +54,12 @@ export function typedNumber(schema: z.ZodNumber): z.ZodType<number, number | str
     .transform((value, context) => {
       if (typeof value === 'number') return value;
       const digits = value.normalize('NFKC').trim();
+      if (digits === '') return refuse(context, phrase('Enter a number', '请输入数字'));
       if (/^-?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/.test(digits)) return Number(digits.replace(/,/g, ''));
-      return refuse(context, phrase('Enter a number, such as 89.5', '请输入数字，例如 89.5'));
+      return refuse(
+        context,
+        phrase('Enter a number in digits, with a dot for any decimals', '请输入数字，小数点用“.”'),
+      );
     })
     .pipe(schema);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { courseApi, type PlayerSignal } from '@smart-community/core/classroom/api';
 import { phrase } from '@smart-community/core/phrase';
 import { SECOND } from '@smart-community/core/time';
@@ -80,8 +81,10 @@ function Attempt({
   );
 }
 
-export function LessonPlayer(props: PlayerProps): ReactElement {
+export function LessonPlayer(props: PlayerProps): ReactElement | null {
   const [failure, setFailure] = useState<Wording | null>(null);
+  // Otherwise its sound would go on under another tab.
+  if (!useIsFocused()) return null;
   if (!failure) return <Attempt {...props} onFailed={setFailure} />;
   return (
     <Panel>

@@ -126,6 +126,9 @@ export default function CallElevatorPage(): ReactElement {
                 />
               )}
               <Section title={phrase('Target floor', '目标楼层')}>
+                <Words size="small" tone="quiet">
+                  {phrase('The floor where you are waiting', '您所在的楼层')}
+                </Words>
                 <Grid cellWidth={56} maxColumns={8}>
                   {elevator.floors.map(served => (
                     <FloorKey

@@ -72,6 +72,7 @@ function Details({ event, state }: { event: CommunityEvent; state: EventState })
   const { moment } = useCommunityTime();
   const { id, title, description, startsAt, place, taken, capacity } = event;
   const tag = eventTag(event, state);
+  const seesAttendees = useMay()(eventApi.attendees.access);
   return (
     <>
       <Panel gap="sm">
@@ -91,9 +92,8 @@ function Details({ event, state }: { event: CommunityEvent; state: EventState })
         <Row
           icon="groups"
           title={phrase(`${taken} of ${capacity} places taken`, `已报名 ${taken} 人，限 ${capacity} 人`)}
-          onPress={
-            useMay()(eventApi.attendees.access) ? () => go.navigate('EventAttendees', { id }) : undefined
-          }
+          detail={seesAttendees ? phrase('Who is coming', '报名名单') : null}
+          onPress={seesAttendees ? () => go.navigate('EventAttendees', { id }) : undefined}
         />
       </RowGroup>
     </>

@@ -11,7 +11,7 @@ import { inSlices } from '../platform/database/paging';
 import type { Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import type { ImportPlan } from './importer';
-import { pacer } from './pace';
+import { giveWay, pacer } from './pace';
 
 declare module '../platform/database/store' {
   interface Tables {
@@ -97,6 +97,7 @@ export class Batches<Change> {
         if (index === waiting.length - 1) this.kind.announce(tx, communityId);
       });
       progress((index + 1) * BATCH_ROWS);
+      await giveWay();
     }
   }
 

@@ -2,7 +2,8 @@ import type { SelectQueryBuilder, StringReference } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import { fetchPage } from '../platform/database/paging';
 
-// An unlock takes about ten turns of the event loop, and waits for one slice at each.
+/** About how many turns of the event loop an unlock takes. It waits for one slice of work at each. */
+const UNLOCK_TURNS = 10;
 const SLICE_MS = 1;
 const PAGE_ROWS = 250;
 
@@ -13,6 +14,11 @@ export function pacer(): () => Promise<void> | undefined {
     performance.now() < sliceEnds
       ? undefined
       : setImmediate().then(() => void (sliceEnds = performance.now() + SLICE_MS));
+}
+
+/** Await it after work that cannot be sliced, so that an unlock waits for one such piece and not ten. */
+export async function giveWay(): Promise<void> {
+  for (let turn = 0; turn < UNLOCK_TURNS; turn += 1) await setImmediate();
 }
 
 /** Visits every row of a long query, a page at a time for the same reason. `by` must be unique. */

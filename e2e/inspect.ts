@@ -4,6 +4,16 @@ import type { Phone } from './phone';
 const giveaways =
   /could not be shown|Could not load this|无法显示此页面|加载失败|undefined|NaN|\[object |[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-/;
 
+/** Waits until nothing on show is loading, and whatever fades in has done so. */
+export async function settled({ page }: Phone) {
+  const spinner = page.locator('[role="progressbar"]:not([aria-valuenow]):visible').first();
+  // What has loaded may start to load something else.
+  do {
+    await spinner.waitFor({ state: 'detached' });
+    await page.waitForTimeout(300);
+  } while (await spinner.isVisible());
+}
+
 /** What is plainly wrong with the screen on show: serious accessibility faults, sideways overflow, raw values. */
 export async function faultsOn({ page }: Phone): Promise<string[]> {
   // A framed page with scripts off cannot be scanned from outside.
@@ -22,13 +32,14 @@ export async function* eachScreenOf(phone: Phone, tab: string): AsyncIterable<st
   const entries = page.getByTestId('entry').filter({ visible: true });
   await phone.tap(tab);
   await entries.first().waitFor();
+  await settled(phone);
   yield tab;
   for (let index = 0; index < (await entries.count()); index += 1) {
     const name = await entries.nth(index).getAttribute('aria-label');
     await entries.nth(index).click();
     const back = phone.control(/^(Back|返回)$/);
     await back.waitFor();
-    await page.locator('[role="progressbar"]:visible').first().waitFor({ state: 'detached' });
+    await settled(phone);
     yield name;
     await back.click();
     await entries.first().waitFor();

@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { ApiClient } from '../../cli/api-client';
 import { startDemo } from '../../cli/demo/demo';
-import { faultsOn } from '../inspect';
+import { faultsOn, settled } from '../inspect';
 import { launchBrowser, Phone, webRoot, type PhoneOptions } from '../phone';
 
 const looks: Record<string, PhoneOptions> = {
@@ -60,10 +60,8 @@ for (const lookName of values.look ?? Object.keys(looks)) {
           return phones[phones.push(await Phone.open(browser, demo.url, { ...look, as })) - 1];
         },
         async shoot(phone: Phone, name: string) {
-          const { page } = phone;
-          // Long enough for a reply to arrive and a sheet to fade in.
-          await page.waitForTimeout(500);
-          await page.screenshot({ path: files[files.push(`screens/${lookName}/${name}.png`) - 1] });
+          await settled(phone);
+          await phone.page.screenshot({ path: files[files.push(`screens/${lookName}/${name}.png`) - 1] });
           for (const fault of await faultsOn(phone)) console.error(`${name} (${lookName}): ${fault}`);
         },
       });

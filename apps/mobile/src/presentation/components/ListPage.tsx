@@ -55,6 +55,12 @@ export function ListPage<Item extends { id: string }>({
   );
   return (
     <Frame {...frame} reply={list}>
+      {/* Before the list, so that a keyboard or a screen reader need not pass every row to reach it. */}
+      {add && (
+        <Tappable {...add} style={[styles.add, { backgroundColor: tones.brand.ink }]}>
+          <Icon name="add" color={onInk} size={28} />
+        </Tappable>
+      )}
       <FlatList
         data={items}
         keyExtractor={({ id }) => id}
@@ -74,11 +80,6 @@ export function ListPage<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, add ? styles.clearOfButton : null]}
       />
-      {add && (
-        <Tappable {...add} style={[styles.add, { backgroundColor: tones.brand.ink }]}>
-          <Icon name="add" color={onInk} size={28} />
-        </Tappable>
-      )}
     </Frame>
   );
 }
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
   clearOfButton: { paddingBottom: 88 },
   add: {
     position: 'absolute',
+    zIndex: 1,
     right: space.md,
     bottom: space.md,
     width: 56,

@@ -11,7 +11,7 @@ import { WebFrame } from '../../infrastructure/WebFrame';
 import { corner, space } from '../constants/theme';
 import { usePalette, useSay, type Wording } from '../hooks/appearance';
 import { ActionButton } from './Buttons';
-import { Message, Spinner } from './States';
+import { Setback, Spinner } from './States';
 import { Callout } from './Tag';
 
 const LOAD_TIMEOUT = 15 * SECOND;
@@ -99,14 +99,12 @@ export function LiveVideo(props: LiveVideoProps): ReactElement {
   if (!failure) return <Playing {...props} onFailure={setFailure} />;
   return (
     <ScrollView contentContainerStyle={styles.centred}>
-      <Message icon="videocam-off" tone="caution" title={phrase('No video', '无法播放视频')} hint={failure}>
-        <ActionButton
-          variant="tonal"
-          compact
-          label={phrase('Try again', '重试')}
-          onPress={() => setFailure(null)}
-        />
-      </Message>
+      <Setback
+        icon="videocam-off"
+        title={phrase('No video', '无法播放视频')}
+        hint={failure}
+        onRetry={() => setFailure(null)}
+      />
     </ScrollView>
   );
 }

@@ -8,7 +8,7 @@ import { Words } from './Words';
 export function OnlineOnly({ children }: { children(disabled: boolean): ReactNode }): ReactElement {
   const isOnline = useConnection(connection => connection.isOnline);
   return (
-    <Stack gap="xs">
+    <Stack>
       {!isOnline && (
         <Words size="small" tone="caution" center>
           {phrase('This needs a connection.', '此操作需要联网。')}

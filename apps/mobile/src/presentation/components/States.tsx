@@ -49,6 +49,18 @@ export function Spinner(): ReactElement {
   );
 }
 
+/** What went wrong, with a way to try again. */
+export function Setback({
+  onRetry,
+  ...message
+}: Omit<MessageProps, 'tone' | 'children'> & { onRetry(): unknown }): ReactElement {
+  return (
+    <Message {...message} tone="caution">
+      <ActionButton label={phrase('Try again', '重试')} variant="tonal" compact onPress={onRetry} />
+    </Message>
+  );
+}
+
 /** Shows a reply once there is one, and until then a spinner or the reason with a retry. */
 export function Loaded<Data>({
   reply,
@@ -60,14 +72,12 @@ export function Loaded<Data>({
   if (reply.data !== undefined) return children(reply.data);
   if (!reply.error) return <Spinner />;
   return (
-    <Message
+    <Setback
       icon="cloud-off"
-      tone="caution"
       title={phrase('Could not load this', '加载失败')}
       hint={wordsFor(reply.error)}
-    >
-      <ActionButton label={phrase('Try again', '重试')} variant="tonal" compact onPress={reply.refresh} />
-    </Message>
+      onRetry={reply.refresh}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import TouchableOpacity from 'react-native-ui-lib/touchableOpacity';
 import { TOUCH_TARGET } from '../constants/theme';
 import { useSay, type Wording } from '../hooks/appearance';
@@ -16,6 +16,15 @@ export interface TappableProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+/** In a browser, Space presses only buttons by itself. */
+const pressOnSpace =
+  (onPress: () => unknown) =>
+  (event: { key: string; repeat: boolean; preventDefault(): void }): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) void onPress();
+  };
 
 /** Whatever can be tapped: labelled, large enough for a thumb, and dimmed while pressed. */
 export function Tappable({
@@ -39,6 +48,7 @@ export function Tappable({
       testID={testID}
       activeOpacity={0.6}
       onPress={() => void onPress()}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDownCapture: pressOnSpace(onPress) })}
       style={[{ minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET }, style]}
     >
       {children}

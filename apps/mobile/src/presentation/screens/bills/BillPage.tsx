@@ -2,9 +2,9 @@ import { billApi, billLabel, claimInput, type Bill } from '@smart-community/core
 import { phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { useConnection } from '../../../data/connection';
 import { ActionButton } from '../../components/Buttons';
 import { SubmitButton, TextField } from '../../components/forms/Fields';
+import { OnlineOnly } from '../../components/OnlineOnly';
 import { Page } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';
 import { Loaded } from '../../components/States';
@@ -19,7 +19,6 @@ import { PaymentGuide } from './PaymentGuide';
 const markPaid = phrase('Mark as paid', '我已缴费');
 
 function ClaimSheet({ bill, onClose }: { bill: Bill; onClose(): void }): ReactElement {
-  const isOnline = useConnection(connection => connection.isOnline);
   const form = useApiForm({
     schema: claimInput,
     defaults: { note: '' },
@@ -39,14 +38,17 @@ function ClaimSheet({ bill, onClose }: { bill: Bill; onClose(): void }): ReactEl
           '写明缴费方式和时间，方便物业核对。',
         )}
       />
-      <SubmitButton form={form} label={phrase('Tell the office', '提交给物业')} disabled={!isOnline} />
+      <OnlineOnly>
+        {disabled => (
+          <SubmitButton form={form} label={phrase('Tell the office', '提交给物业')} disabled={disabled} />
+        )}
+      </OnlineOnly>
     </Sheet>
   );
 }
 
 export default function BillPage({ id }: Screens['Bill']): ReactElement {
   const reply = useReply(billApi.get, { params: { id } });
-  const isOnline = useConnection(connection => connection.isOnline);
   const [isClaiming, setClaiming] = useState(false);
   return (
     <Page
@@ -54,14 +56,11 @@ export default function BillPage({ id }: Screens['Bill']): ReactElement {
       reply={reply}
       footer={
         reply.data?.status === 'unpaid' && (
-          <>
-            {!isOnline && (
-              <Words size="small" tone="quiet" center>
-                {phrase('Telling the office needs a connection.', '需要联网才能提交。')}
-              </Words>
+          <OnlineOnly>
+            {disabled => (
+              <ActionButton label={markPaid} disabled={disabled} onPress={() => setClaiming(true)} />
             )}
-            <ActionButton label={markPaid} disabled={!isOnline} onPress={() => setClaiming(true)} />
-          </>
+          </OnlineOnly>
         )
       }
     >

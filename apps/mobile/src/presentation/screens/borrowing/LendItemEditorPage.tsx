@@ -3,9 +3,9 @@ import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -25,11 +25,10 @@ export default function LendItemEditorPage({ item }: Screens['LendItemEditor']):
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={item ? phrase('Edit the item', '编辑物品') : phrase('Add an item', '添加物品')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <TextField
@@ -55,6 +54,6 @@ export default function LendItemEditorPage({ item }: Screens['LendItemEditor']):
           onDone={() => go.goBack()}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

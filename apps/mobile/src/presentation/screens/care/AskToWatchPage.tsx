@@ -4,9 +4,9 @@ import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 import { useAccount } from '../../hooks/account';
 import { useApiForm } from '../../hooks/form';
@@ -31,16 +31,11 @@ export default function AskToWatchPage(): ReactElement {
   const wardId = useWatch({ control: form.control, name: 'wardId' });
   const decides = people.some(({ userId, mayConsent }) => userId === wardId && mayConsent);
   return (
-    <Page
+    <FormPage
       title={phrase('Watch over someone', '守护家人')}
-      footer={
-        <SubmitButton
-          form={form}
-          label={decides ? phrase('Agree and start', '同意并开始') : phrase('Send the request', '发送请求')}
-        />
-      }
+      form={form}
+      submitLabel={decides ? phrase('Agree and start', '同意并开始') : phrase('Send the request', '发送请求')}
     >
-      <DraftNote form={form} />
       <Panel>
         {people.length > 0 && (
           <ChoiceField
@@ -85,6 +80,6 @@ export default function AskToWatchPage(): ReactElement {
               )
         }
       />
-    </Page>
+    </FormPage>
   );
 }

@@ -11,13 +11,13 @@ import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ChoiceField, DraftNote, SubmitButton } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { Callout } from '../../components/Tag';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useList } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
@@ -59,8 +59,7 @@ function Enrolment({ people }: { people: Relative[] }): ReactElement {
     ? phrase('Agree and start', '同意并开始')
     : phrase('Ask for their consent', '请求对方同意');
   return (
-    <Page title={phrase('Enrol someone', '添加关怀对象')} footer={<SubmitButton form={form} label={label} />}>
-      <DraftNote form={form} />
+    <FormPage title={phrase('Enrol someone', '添加关怀对象')} form={form} submitLabel={label}>
       <Panel>
         <ChoiceField
           form={form}
@@ -78,7 +77,7 @@ function Enrolment({ people }: { people: Relative[] }): ReactElement {
       </Panel>
       {person && <SubjectFields form={form} devices={devicesFor(person)} />}
       <Callout words={terms} />
-    </Page>
+    </FormPage>
   );
 }
 
@@ -97,18 +96,6 @@ function Settings({ subject, person }: { subject: CareSubject; person: Relative 
   });
   const isAsked = subject.status === 'pending' && subject.mayConsent;
   const ending = isAsked ? phrase('Decline', '拒绝') : phrase('Turn off Smart Care', '关闭智慧关怀');
-  const end = useAction(() => call(subjectApi.end, { params }), {
-    ask: {
-      title: phrase(`${ending.en}?`, `${ending.zh}？`),
-      message: phrase(
-        'Past alerts are deleted, and the others are told.',
-        '历史警报将被删除，其他家人会收到通知。',
-      ),
-      action: ending,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   return (
     <Page
       title={name}
@@ -119,7 +106,16 @@ function Settings({ subject, person }: { subject: CareSubject; person: Relative 
       <DraftNote form={form} />
       <ConsentPanel consent={subject} terms={terms} agree={() => call(subjectApi.accept, { params })} />
       <SubjectFields form={form} devices={devices} />
-      <ActionButton variant="danger" label={ending} busy={end.isBusy} onPress={end.run} />
+      <AskFirstButton
+        label={ending}
+        question={phrase(`${ending.en}?`, `${ending.zh}？`)}
+        consequence={phrase(
+          'Past alerts are deleted, and the others are told.',
+          '历史警报将被删除，其他家人会收到通知。',
+        )}
+        act={() => call(subjectApi.end, { params })}
+        onDone={() => go.goBack()}
+      />
     </Page>
   );
 }

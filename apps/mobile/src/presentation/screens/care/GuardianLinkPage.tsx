@@ -3,7 +3,7 @@ import { methodNames, resultNames } from '@smart-community/core/doors/desk';
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { SubmitButton, TextField } from '../../components/forms/Fields';
 import { Panel, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
@@ -11,7 +11,6 @@ import { Row, RowGroup } from '../../components/Rows';
 import { Loaded } from '../../components/States';
 import { Words } from '../../components/Words';
 import { useAccount, useCommunityTime } from '../../hooks/account';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useList } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
@@ -82,15 +81,6 @@ function LinkDetails({ link }: { link: GuardianLink }): ReactElement {
     : isGuardian
       ? phrase('Withdraw the request', '撤回请求')
       : phrase('Decline', '拒绝');
-  const end = useAction(() => call(guardianApi.end, { params }), {
-    ask: {
-      title: phrase(`${ending.en}?`, `${ending.zh}？`),
-      message: phrase('The other side is told.', '对方会收到通知。'),
-      action: ending,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   return (
     <>
       {isActive && (isGuardian || link.wardId === user.id) && <LastEvents id={id} />}
@@ -103,7 +93,13 @@ function LinkDetails({ link }: { link: GuardianLink }): ReactElement {
         )}
         agree={() => call(guardianApi.accept, { params })}
       />
-      <ActionButton variant="danger" label={ending} busy={end.isBusy} onPress={end.run} />
+      <AskFirstButton
+        label={ending}
+        question={phrase(`${ending.en}?`, `${ending.zh}？`)}
+        consequence={phrase('The other side is told.', '对方会收到通知。')}
+        act={() => call(guardianApi.end, { params })}
+        onDone={() => go.goBack()}
+      />
     </>
   );
 }

@@ -8,9 +8,8 @@ import { call } from '../../../data/api';
 import { useSettings } from '../../../data/settings';
 import { wordsFor } from '../../../domain/failure';
 import { WebFrame } from '../../../infrastructure/WebFrame';
-import { ActionButton } from '../../components/Buttons';
 import { Panel } from '../../components/Layout';
-import { Message } from '../../components/States';
+import { Setback } from '../../components/States';
 import { corner } from '../../constants/theme';
 import { useSay, type Wording } from '../../hooks/appearance';
 
@@ -88,19 +87,12 @@ export function LessonPlayer(props: PlayerProps): ReactElement | null {
   if (!failure) return <Attempt {...props} onFailed={setFailure} />;
   return (
     <Panel>
-      <Message
+      <Setback
         icon="videocam-off"
-        tone="caution"
         title={phrase('The video did not load', '视频加载失败')}
         hint={failure}
-      >
-        <ActionButton
-          variant="tonal"
-          compact
-          label={phrase('Try again', '重试')}
-          onPress={() => setFailure(null)}
-        />
-      </Message>
+        onRetry={() => setFailure(null)}
+      />
     </Panel>
   );
 }

@@ -3,9 +3,9 @@ import { doorInput, doorRegistryApi, type RegisteredDoor } from '@smart-communit
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
@@ -40,11 +40,10 @@ export default function DoorEditorPage({ door }: Screens['DoorEditor']): ReactEl
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={door ? phrase('Edit the door', '编辑门禁') : phrase('Add a door', '添加门禁')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       {door?.occupied && (
         <Callout
           tone="caution"
@@ -66,6 +65,6 @@ export default function DoorEditorPage({ door }: Screens['DoorEditor']): ReactEl
       <Panel>
         <ControllerFields form={form} door={door} />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

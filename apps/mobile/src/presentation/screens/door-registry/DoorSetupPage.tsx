@@ -6,6 +6,7 @@ import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { unlock } from '../../../data/unlock';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton, IconButton } from '../../components/Buttons';
 import { Page } from '../../components/Page';
 import { Row, RowGroup } from '../../components/Rows';
@@ -70,19 +71,6 @@ function TestOpen({ door }: { door: RegisteredDoor }): ReactElement {
 export default function DoorSetupPage(params: Screens['DoorSetup']): ReactElement {
   const go = useGo();
   const reply = useReply(doorRegistryApi.get, { params, stored: false });
-  const deletion = phrase('Delete the door', '删除门禁');
-  const remove = useAction(() => call(doorRegistryApi.remove, { params }), {
-    ask: {
-      title: phrase('Delete this door?', '删除该门禁？'),
-      message: phrase(
-        'Nobody can open it from the app afterwards. Its history stays.',
-        '删除后将无法通过应用开门，开门记录会保留。',
-      ),
-      action: deletion,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   const edit = reply.data && (
     <IconButton
       icon="edit"
@@ -102,7 +90,16 @@ export default function DoorSetupPage(params: Screens['DoorSetup']): ReactElemen
             {!door.simulated && <ConnectionTest doorId={door.id} controller={door} />}
             <TestOpen door={door} />
             <Slot name="doorSetup" props={{ door }} />
-            <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+            <AskFirstButton
+              label={phrase('Delete the door', '删除门禁')}
+              question={phrase('Delete this door?', '删除该门禁？')}
+              consequence={phrase(
+                'Nobody can open it from the app afterwards. Its history stays.',
+                '删除后将无法通过应用开门，开门记录会保留。',
+              )}
+              act={() => call(doorRegistryApi.remove, { params })}
+              onDone={() => go.goBack()}
+            />
           </>
         )}
       </Loaded>

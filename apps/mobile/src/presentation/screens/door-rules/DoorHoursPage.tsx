@@ -3,7 +3,8 @@ import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { DraftNote, SubmitButton, ToggleField } from '../../components/forms/Fields';
+import { ToggleField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { WeeklyHoursField } from '../../components/forms/WeeklyHoursField';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
@@ -27,8 +28,7 @@ function HoursForm({ rules: { id, name, hours, isWayHome } }: { rules: DoorRules
   });
   const isExempt = useWatch({ control: form.control, name: 'isWayHome' });
   return (
-    <Page title={name} footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}>
-      <DraftNote form={form} />
+    <FormPage title={name} form={form}>
       <Panel>
         <WeeklyHoursField
           form={form}
@@ -59,7 +59,7 @@ function HoursForm({ rules: { id, name, hours, isWayHome } }: { rules: DoorRules
           '开放时间只限制何时可以开门，不会自动开锁，也不影响出门。',
         )}
       />
-    </Page>
+    </FormPage>
   );
 }
 

@@ -3,12 +3,11 @@ import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { AskFirstButton } from '../../components/AskFirstButton';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 import { BoardFields } from './BoardFields';
@@ -36,17 +35,11 @@ export default function ElevatorEditorPage({ elevator }: Screens['ElevatorEditor
     onDone: () => go.goBack(),
   });
   const controller = useWatch({ control: form.control, name: 'controller' });
-  const deletion = phrase('Remove the elevator', '删除电梯');
-  const remove = useAction(() => call(elevatorRegistryApi.remove, { params }), {
-    ask: { title: phrase('Remove this elevator?', '删除该电梯？'), action: deletion, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
+    <FormPage
       title={elevator ? phrase('Edit the elevator', '编辑电梯') : phrase('Add an elevator', '添加电梯')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <TextField
@@ -77,8 +70,13 @@ export default function ElevatorEditorPage({ elevator }: Screens['ElevatorEditor
         {controller === 'modbus' && <BoardFields form={form} />}
       </Panel>
       {elevator && (
-        <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+        <AskFirstButton
+          label={phrase('Remove the elevator', '删除电梯')}
+          question={phrase('Remove this elevator?', '删除该电梯？')}
+          act={() => call(elevatorRegistryApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
 import { CalendarField } from '../../components/forms/CalendarField';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Grid, Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useCommunityTime } from '../../hooks/account';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
@@ -48,11 +48,11 @@ export default function EventEditorPage({ event }: Screens['EventEditor']): Reac
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={event ? phrase('Edit the event', '编辑活动') : phrase('Add an event', '发布活动')}
-      footer={<SubmitButton form={form} label={event ? phrase('Save', '保存') : phrase('Publish', '发布')} />}
+      form={form}
+      submitLabel={event ? phrase('Save', '保存') : phrase('Publish', '发布')}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="title" label={phrase('Title', '活动名称')} />
         <Grid cellWidth={150} maxColumns={2}>
@@ -85,6 +85,6 @@ export default function EventEditorPage({ event }: Screens['EventEditor']): Reac
           onDone={() => go.pop(2)}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -4,9 +4,9 @@ import { livesAsNames } from '@smart-community/core/people/memberships';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Callout } from '../../components/Tag';
 import { useApiForm } from '../../hooks/form';
@@ -25,11 +25,11 @@ function InviteFamily({ unitId }: { unitId: string }): ReactElement {
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={phrase('Invite family', '邀请家人')}
-      footer={<SubmitButton form={form} label={phrase('Send the invitation', '发送邀请')} />}
+      form={form}
+      submitLabel={phrase('Send the invitation', '发送邀请')}
     >
-      <DraftNote form={form} />
       <Callout
         words={phrase(
           'Once they accept, they open every door that your home does. Check the number with care.',
@@ -39,7 +39,7 @@ function InviteFamily({ unitId }: { unitId: string }): ReactElement {
       <Panel>
         <InviteeFields form={form} />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }
 
@@ -56,11 +56,11 @@ function Enrol({ unitId }: { unitId: string }): ReactElement {
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={phrase('No smartphone', '无智能手机的成员')}
-      footer={<SubmitButton form={form} label={phrase('Add to the household', '添加到家庭')} />}
+      form={form}
+      submitLabel={phrase('Add to the household', '添加到家庭')}
     >
-      <DraftNote form={form} />
       <Callout
         words={phrase(
           'They need no account. A guard finds them by name and lets them in at the gate or lobby.',
@@ -78,7 +78,7 @@ function Enrol({ unitId }: { unitId: string }): ReactElement {
           />
         )}
       </Panel>
-    </Page>
+    </FormPage>
   );
 }
 

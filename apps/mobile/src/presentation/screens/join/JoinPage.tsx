@@ -10,7 +10,8 @@ import { refreshReplies } from '../../../data/cache';
 import { changeSettings } from '../../../data/settings';
 import { askToNotify } from '../../../infrastructure/notifications';
 import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { PhotosField } from '../../components/forms/PhotosField';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
@@ -80,12 +81,12 @@ export default function JoinPage(): ReactElement {
       <HomeChooser onChoose={setHome} onBack={wantsAnother ? () => setWantsAnother(false) : undefined} />
     );
   return (
-    <Page
+    <FormPage
       title={phrase('Apply to join', '申请入住')}
       onBack={() => setHome(null)}
-      footer={<SubmitButton form={form} label={phrase('Send the application', '提交申请')} />}
+      form={form}
+      submitLabel={phrase('Send the application', '提交申请')}
     >
-      <DraftNote form={form} />
       <RowGroup>
         <Row
           icon="home"
@@ -113,6 +114,6 @@ export default function JoinPage(): ReactElement {
           )}
         />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

@@ -2,9 +2,9 @@ import { communityApi, communityInput } from '@smart-community/core/communities/
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useAccount } from '../../hooks/account';
 import { useApiForm } from '../../hooks/form';
 import { useGo } from '../../navigation/types';
@@ -20,10 +20,7 @@ export default function CommunityDetailsPage(): ReactElement {
     onDone: () => go.goBack(),
   });
   return (
-    <Page
-      title={phrase('Community details', '小区资料')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
-    >
+    <FormPage title={phrase('Community details', '小区资料')} form={form}>
       <Panel>
         <CommunityFields form={form} />
         <TextField
@@ -39,6 +36,6 @@ export default function CommunityDetailsPage(): ReactElement {
           keyboardType="numbers-and-punctuation"
         />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

@@ -2,10 +2,10 @@ import { MAX_POST_IMAGES, postApi, postDraft } from '@smart-community/core/neigh
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call, uploadPhotos } from '../../../data/api';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { PhotosField } from '../../components/forms/PhotosField';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useApiForm } from '../../hooks/form';
 import { useGo } from '../../navigation/types';
 
@@ -21,11 +21,7 @@ export default function NewPostPage(): ReactElement {
     onDone: () => go.goBack(),
   });
   return (
-    <Page
-      title={phrase('Write a post', '发布动态')}
-      footer={<SubmitButton form={form} label={phrase('Post', '发布')} />}
-    >
-      <DraftNote form={form} />
+    <FormPage title={phrase('Write a post', '发布动态')} form={form} submitLabel={phrase('Post', '发布')}>
       <Panel>
         <TextField
           form={form}
@@ -44,6 +40,6 @@ export default function NewPostPage(): ReactElement {
           label={phrase(`Photos (up to ${MAX_POST_IMAGES})`, `照片（最多 ${MAX_POST_IMAGES} 张）`)}
         />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

@@ -8,7 +8,8 @@ import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
 import { serverNow } from '../../../data/server-clock';
 import { CalendarField } from '../../components/forms/CalendarField';
-import { ChoiceField, DraftNote, SubmitButton, TextField, ToggleField } from '../../components/forms/Fields';
+import { ChoiceField, TextField, ToggleField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Grid, Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Loaded, Message } from '../../components/States';
@@ -53,8 +54,7 @@ function InviteForm({ doors }: { doors: Door[] }): ReactElement {
   const typed = useWatch({ control: form.control });
   const end = windowOf(typed, timeZone)?.to;
   return (
-    <Page title={title} footer={<SubmitButton form={form} label={phrase('Create the pass', '生成通行证')} />}>
-      <DraftNote form={form} />
+    <FormPage title={title} form={form} submitLabel={phrase('Create the pass', '生成通行证')}>
       <Panel>
         <TextField
           form={form}
@@ -96,7 +96,7 @@ function InviteForm({ doors }: { doors: Door[] }): ReactElement {
           hint={visitRule(Boolean(typed.allowsReentry))}
         />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }
 

@@ -6,7 +6,7 @@ import { SECOND } from '@smart-community/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { QrCode } from '../../components/QrCode';
@@ -15,7 +15,6 @@ import { Loaded } from '../../components/States';
 import { Tag } from '../../components/Tag';
 import { Words } from '../../components/Words';
 import { useCommunityTime } from '../../hooks/account';
-import { useAction } from '../../hooks/action';
 import { useReply } from '../../hooks/replies';
 import { useNow } from '../../hooks/timing';
 import type { Screens } from '../../navigation/types';
@@ -25,18 +24,17 @@ import { SharePass } from './SharePass';
 
 function RevokeButton({ pass: { id, visitorName } }: { pass: Pass }): ReactElement {
   const label = phrase('Revoke the pass', '撤销通行证');
-  const revoke = useAction(() => call(passApi.revoke, { params: { id } }), {
-    ask: {
-      title: phrase('Revoke this pass?', '撤销此通行证？'),
-      message: phrase(
+  return (
+    <AskFirstButton
+      label={label}
+      question={phrase('Revoke this pass?', '撤销此通行证？')}
+      consequence={phrase(
         `${visitorName}’s code, PIN and link stop working.`,
         `${visitorName}的二维码、密码和链接将失效。`,
-      ),
-      action: label,
-      isDestructive: true,
-    },
-  });
-  return <ActionButton variant="danger" label={label} busy={revoke.isBusy} onPress={revoke.run} />;
+      )}
+      act={() => call(passApi.revoke, { params: { id } })}
+    />
+  );
 }
 
 function PassDetails({ pass }: { pass: Pass }): ReactElement {

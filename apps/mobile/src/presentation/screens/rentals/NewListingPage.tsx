@@ -5,10 +5,10 @@ import { listingInput, MAX_LISTING_PHOTOS, rentalApi } from '@smart-community/co
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { call, uploadPhotos } from '../../../data/api';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { PhotosField } from '../../components/forms/PhotosField';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useAccount } from '../../hooks/account';
 import { useApiForm } from '../../hooks/form';
 import { useGo } from '../../navigation/types';
@@ -34,11 +34,7 @@ export default function NewListingPage(): ReactElement {
     onDone: ({ id }) => go.replace('Listing', { id }),
   });
   return (
-    <Page
-      title={phrase('List my home', '发布出租')}
-      footer={<SubmitButton form={form} label={phrase('Publish', '发布')} />}
-    >
-      <DraftNote form={form} />
+    <FormPage title={phrase('List my home', '发布出租')} form={form} submitLabel={phrase('Publish', '发布')}>
       <Panel>
         <ChoiceField
           form={form}
@@ -74,6 +70,6 @@ export default function NewListingPage(): ReactElement {
           max={MAX_LISTING_PHOTOS}
         />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

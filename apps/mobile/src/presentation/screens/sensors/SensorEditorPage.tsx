@@ -5,11 +5,12 @@ import { isCareDevice } from '@smart-community/core/sensors/reports';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, Labelled, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, Labelled, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { UnitPicker } from '../../components/forms/UnitPicker';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Callout } from '../../components/Tag';
 import { useAction } from '../../hooks/action';
@@ -76,24 +77,8 @@ export default function SensorEditorPage({ sensor, simulates }: Screens['SensorE
     },
     onDone,
   });
-  const deletion = phrase('Delete the sensor', '删除传感器');
-  const remove = useAction(() => call(sensorApi.remove, { params }), {
-    ask: {
-      title: phrase('Delete this sensor?', '删除该传感器？'),
-      message: isCareDevice(kind)
-        ? phrase('It will raise no more alerts. The household is told.', '它将不再发出警报，住户会收到通知。')
-        : phrase('Its readings are deleted too.', '其历史数据也将一并删除。'),
-      action: deletion,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
-      title={sensor ? sensorKindNames[kind] : phrase('Add a sensor', '添加传感器')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
-    >
-      <DraftNote form={form} />
+    <FormPage title={sensor ? sensorKindNames[kind] : phrase('Add a sensor', '添加传感器')} form={form}>
       {sensor?.trouble && <Callout tone="bad" words={sensor.trouble} />}
       <Panel>
         <TextField
@@ -116,7 +101,22 @@ export default function SensorEditorPage({ sensor, simulates }: Screens['SensorE
       {sensor?.transport === 'http' && (
         <ActionButton variant="tonal" label={renewal} busy={renew.isBusy} onPress={renew.run} />
       )}
-      {sensor && <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />}
+      {sensor && (
+        <AskFirstButton
+          label={phrase('Delete the sensor', '删除传感器')}
+          question={phrase('Delete this sensor?', '删除该传感器？')}
+          consequence={
+            isCareDevice(kind)
+              ? phrase(
+                  'It will raise no more alerts. The household is told.',
+                  '它将不再发出警报，住户会收到通知。',
+                )
+              : phrase('Its readings are deleted too.', '其历史数据也将一并删除。')
+          }
+          act={() => call(sensorApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
+      )}
       {path && (
         <PathSheet
           {...{ kind, path }}
@@ -126,6 +126,6 @@ export default function SensorEditorPage({ sensor, simulates }: Screens['SensorE
           }}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

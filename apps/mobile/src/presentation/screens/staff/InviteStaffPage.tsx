@@ -2,9 +2,8 @@ import { staffApi, staffInvitationInput } from '@smart-community/core/people/sta
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { DraftNote, SubmitButton } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useApiForm } from '../../hooks/form';
 import { useGo } from '../../navigation/types';
 import { invitationSent, InviteeFields } from '../people/InviteeParts';
@@ -21,15 +20,15 @@ export default function InviteStaffPage(): ReactElement {
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={phrase('Invite a colleague', '邀请员工')}
-      footer={<SubmitButton form={form} label={phrase('Send the invitation', '发送邀请')} />}
+      form={form}
+      submitLabel={phrase('Send the invitation', '发送邀请')}
     >
-      <DraftNote form={form} />
       <Panel>
         <InviteeFields form={form} />
         <PostFields form={form} />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

@@ -4,9 +4,9 @@ import { serviceItemApi, serviceItemInput } from '@smart-community/core/steward-
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -27,11 +27,10 @@ export default function ServiceEditorPage({ item }: Screens['ServiceEditor']): R
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={item ? phrase('Edit the service', '编辑服务') : phrase('Add a service', '添加服务')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <TextField
@@ -51,6 +50,6 @@ export default function ServiceEditorPage({ item }: Screens['ServiceEditor']): R
           onDone={() => go.goBack()}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

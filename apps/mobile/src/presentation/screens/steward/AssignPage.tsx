@@ -13,10 +13,10 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { UnitPicker, type PickedUnit } from '../../components/forms/UnitPicker';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Loaded } from '../../components/States';
 import { useAccount } from '../../hooks/account';
@@ -105,11 +105,10 @@ export default function AssignPage({ assignment }: Screens['AssignSteward']): Re
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={assignment ? coverageOf(assignment) : phrase('Assign a steward', '指派管家')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       {!assignment && <CoverageFields form={form} />}
       <Panel>
         <Loaded reply={staff}>
@@ -141,6 +140,6 @@ export default function AssignPage({ assignment }: Screens['AssignSteward']): Re
           onDone={() => go.goBack()}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
 import { CalendarField } from '../../components/forms/CalendarField';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { PanelsField } from '../../components/forms/PanelsField';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf, Pills } from '../../components/Pills';
 import { Callout } from '../../components/Tag';
 import { useCommunityTime } from '../../hooks/account';
@@ -47,13 +47,11 @@ export default function SurveyEditorPage({ survey, hasAnswers }: Screens['Survey
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={survey ? phrase('Edit the survey', '编辑问卷') : phrase('New survey', '新建问卷')}
-      footer={
-        <SubmitButton form={form} label={survey ? phrase('Save', '保存') : phrase('Publish', '发布')} />
-      }
+      form={form}
+      submitLabel={survey ? phrase('Save', '保存') : phrase('Publish', '发布')}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="title" label={phrase('Title', '标题')} />
         <CalendarField form={form} name="closesOn" mode="date" label={phrase('Closing day', '截止日期')} />
@@ -98,6 +96,6 @@ export default function SurveyEditorPage({ survey, hasAnswers }: Screens['Survey
           onDone={() => go.pop(2)}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -4,9 +4,9 @@ import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { Row, RowGroup } from '../../components/Rows';
 import { useApiForm } from '../../hooks/form';
 import { useGo } from '../../navigation/types';
@@ -29,11 +29,11 @@ export default function GenerateUnitsPage(): ReactElement {
   const addresses = layout ? addressesIn(layout) : [];
   const [first, last] = [addresses[0], addresses[addresses.length - 1]].map(unit => unit && unitLabel(unit));
   return (
-    <Page
+    <FormPage
       title={phrase('Generate units', '批量生成房屋')}
-      footer={<SubmitButton form={form} label={phrase('Add the units', '生成房屋')} />}
+      form={form}
+      submitLabel={phrase('Add the units', '生成房屋')}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField
           form={form}
@@ -73,6 +73,6 @@ export default function GenerateUnitsPage(): ReactElement {
           />
         </RowGroup>
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -2,11 +2,10 @@ import { unitApi, unitInput } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { AskFirstButton } from '../../components/AskFirstButton';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
 
@@ -21,17 +20,11 @@ export default function UnitEditorPage({ unit }: Screens['UnitEditor']): ReactEl
     success: phrase('Saved', '已保存'),
     onDone: () => go.goBack(),
   });
-  const deletion = phrase('Delete the unit', '删除房屋');
-  const remove = useAction(() => call(unitApi.remove, { params }), {
-    ask: { title: phrase('Delete this unit?', '删除该房屋？'), action: deletion, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
+    <FormPage
       title={unit ? phrase('Edit the unit', '编辑房屋') : phrase('Add a unit', '添加房屋')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="building" label={phrase('Building', '楼栋')} />
         <TextField form={form} name="entrance" label={phrase('Entrance (optional)', '单元（选填）')} />
@@ -44,8 +37,13 @@ export default function UnitEditorPage({ unit }: Screens['UnitEditor']): ReactEl
         />
       </Panel>
       {unit && !unit.occupied && (
-        <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+        <AskFirstButton
+          label={phrase('Delete the unit', '删除房屋')}
+          question={phrase('Delete this unit?', '删除该房屋？')}
+          act={() => call(unitApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
       )}
-    </Page>
+    </FormPage>
   );
 }

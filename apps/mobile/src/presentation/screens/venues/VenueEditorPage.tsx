@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { AskFirstButton } from '../../components/AskFirstButton';
 import { CalendarField } from '../../components/forms/CalendarField';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Grid, Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 import { useApiForm } from '../../hooks/form';
 import { useGo, type Screens } from '../../navigation/types';
@@ -27,11 +27,10 @@ export default function VenueEditorPage({ venue }: Screens['VenueEditor']): Reac
     onDone: () => go.goBack(),
   });
   return (
-    <Page
+    <FormPage
       title={venue ? phrase('Edit the venue', '编辑场地') : phrase('Add a venue', '添加场地')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <Grid cellWidth={150} maxColumns={2}>
@@ -71,6 +70,6 @@ export default function VenueEditorPage({ venue }: Screens['VenueEditor']): Reac
           />
         </>
       )}
-    </Page>
+    </FormPage>
   );
 }

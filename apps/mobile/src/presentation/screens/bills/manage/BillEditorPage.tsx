@@ -9,10 +9,10 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { call } from '../../../../data/api';
 import { CalendarField } from '../../../components/forms/CalendarField';
-import { DraftNote, Labelled, SubmitButton, TextField } from '../../../components/forms/Fields';
+import { Labelled, TextField } from '../../../components/forms/Fields';
+import { FormPage } from '../../../components/forms/FormPage';
 import { UnitPicker, type PickedUnit } from '../../../components/forms/UnitPicker';
 import { Panel } from '../../../components/Layout';
-import { Page } from '../../../components/Page';
 import { Words } from '../../../components/Words';
 import { useCommunityTime } from '../../../hooks/account';
 import { useApiForm } from '../../../hooks/form';
@@ -47,11 +47,10 @@ export default function BillEditorPage({ bill }: Screens['BillEditor']): ReactEl
   });
   const { field: units, fieldState } = useController({ control: form.control, name: 'units' });
   return (
-    <Page
+    <FormPage
       title={bill ? phrase('Correct the bill', '更正账单') : phrase('Issue a bill', '开具账单')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         {bill ? (
           <Words weight="medium">{joinPhrases([unitLabel(bill.unit), periodLabel(bill.period)])}</Words>
@@ -82,6 +81,6 @@ export default function BillEditorPage({ bill }: Screens['BillEditor']): ReactEl
         />
         <CalendarField form={form} name="dueDate" mode="date" label={phrase('Due date', '缴费截止日')} />
       </Panel>
-    </Page>
+    </FormPage>
   );
 }

@@ -2,9 +2,9 @@ import { billApi, billLabel, reasonInput, type Bill } from '@smart-community/cor
 import { phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../../../data/api';
-import { useConnection } from '../../../../data/connection';
 import { ActionButton } from '../../../components/Buttons';
 import { SubmitButton, TextField } from '../../../components/forms/Fields';
+import { OnlineOnly } from '../../../components/OnlineOnly';
 import { Page } from '../../../components/Page';
 import { Sheet } from '../../../components/Sheet';
 import { Loaded } from '../../../components/States';
@@ -54,9 +54,8 @@ function ReasonSheet({
   );
 }
 
-function Decisions({ bill }: { bill: Bill }): ReactElement {
+function Decisions({ bill, disabled }: { bill: Bill; disabled: boolean }): ReactElement {
   const go = useGo();
-  const disabled = !useConnection(connection => connection.isOnline);
   // Held while the sheet is open, so that a colleague's change cannot turn it into another step.
   const [taking, setTaking] = useState<StepBack | null>(null);
   const step = stepsBack[bill.status];
@@ -109,7 +108,7 @@ export default function OfficeBillPage({ id }: Screens['OfficeBill']): ReactElem
         {bill => (
           <>
             <BillCard bill={bill} />
-            <Decisions bill={bill} />
+            <OnlineOnly>{disabled => <Decisions bill={bill} disabled={disabled} />}</OnlineOnly>
           </>
         )}
       </Loaded>

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { call, uploadPhotos } from '../../../../data/api';
+import { AskFirstButton } from '../../../components/AskFirstButton';
 import { ActionButton } from '../../../components/Buttons';
-import { DraftNote, SubmitButton, TextField } from '../../../components/forms/Fields';
+import { TextField } from '../../../components/forms/Fields';
+import { FormPage } from '../../../components/forms/FormPage';
 import { PhotosField } from '../../../components/forms/PhotosField';
 import { Panel } from '../../../components/Layout';
-import { Page } from '../../../components/Page';
-import { useAction } from '../../../hooks/action';
 import { useApiForm } from '../../../hooks/form';
 import { useGo, type Screens } from '../../../navigation/types';
 import { PaymentCode } from '../PaymentGuide';
@@ -33,21 +33,8 @@ export default function PaymentMethodEditorPage({ method }: Screens['PaymentMeth
     onDone: () => go.goBack(),
   });
   const { field: kept } = useController({ control: form.control, name: 'photoId' });
-  const deletion = phrase('Remove the payment method', '删除缴费方式');
-  const remove = useAction(() => call(paymentMethodApi.remove, { params }), {
-    ask: {
-      title: phrase('Remove this payment method?', '删除该缴费方式？'),
-      action: deletion,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
-      title={phrase('Payment method', '缴费方式')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
-    >
-      <DraftNote form={form} />
+    <FormPage title={phrase('Payment method', '缴费方式')} form={form}>
       <Panel>
         <TextField
           form={form}
@@ -74,7 +61,14 @@ export default function PaymentMethodEditorPage({ method }: Screens['PaymentMeth
           />
         )}
       </Panel>
-      {method && <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />}
-    </Page>
+      {method && (
+        <AskFirstButton
+          label={phrase('Remove the payment method', '删除缴费方式')}
+          question={phrase('Remove this payment method?', '删除该缴费方式？')}
+          act={() => call(paymentMethodApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
+      )}
+    </FormPage>
   );
 }

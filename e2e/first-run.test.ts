@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase } from '../testing/database';
 import { command, startProcess } from '../testing/processes';
+import { faultsOn } from './inspect';
 import { usePhones } from './use-phones';
 
 const { world, openPhone } = usePhones();
@@ -65,18 +65,12 @@ test.each([{}, { dark: true, textScale: 2, width: 360 }])(
   async look => {
     const { admin } = await world.estate();
     const [signedOut, phone] = [await openPhone(look), await openPhone({ ...look, as: admin })];
-    async function check({ page }) {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
-      expect(await page.evaluate('document.documentElement.scrollWidth - innerWidth')).toBe(0);
-    }
     await signedOut.sees('Get a code');
-    await check(signedOut);
+    expect(await faultsOn(signedOut)).toEqual([]);
     await phone.sees('Main gate');
-    await check(phone);
+    expect(await faultsOn(phone)).toEqual([]);
     await phone.tap('Manage');
     await phone.sees('3/3');
-    await check(phone);
+    expect(await faultsOn(phone)).toEqual([]);
   },
 );

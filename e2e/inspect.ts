@@ -7,6 +7,8 @@ const giveaways =
 /** Waits until nothing on show is loading, and whatever fades in has done so. */
 export async function settled({ page }: Phone) {
   const spinner = page.locator('[role="progressbar"]:not([aria-valuenow]):visible').first();
+  // While a screen's code is on its way, there is neither a title nor a spinner.
+  await page.getByRole('heading').first().waitFor();
   // What has loaded may start to load something else.
   do {
     await spinner.waitFor({ state: 'detached' });
@@ -26,13 +28,22 @@ export async function faultsOn({ page }: Phone): Promise<string[]> {
   return [...faults, ...(giveaways.exec(await page.innerText('body')) ?? [])];
 }
 
+/** A tab that was left stays in the page, behind the present one. */
+const IN_FRONT = ':visible:not([aria-hidden="true"] *)';
+
+/** The tiles or rows of the tab on show. */
+export const entriesOn = ({ page }: Phone) => page.locator(`[data-testid="entry"]${IN_FRONT}`);
+
+/** Each piece of text on the screen on show. */
+export const wordsOn = ({ page }: Phone) =>
+  page.locator(`[dir="auto"]:not([aria-hidden="true"])${IN_FRONT}`).allInnerTexts();
+
 /** Opens each screen that a tab's tiles or rows lead to, and yields its name while it is on show. */
 export async function* eachScreenOf(phone: Phone, tab: string): AsyncIterable<string> {
-  const { page } = phone;
-  const entries = page.getByTestId('entry').filter({ visible: true });
+  const entries = entriesOn(phone);
   await phone.tap(tab);
-  await entries.first().waitFor();
   await settled(phone);
+  await entries.first().waitFor();
   yield tab;
   for (let index = 0; index < (await entries.count()); index += 1) {
     const name = await entries.nth(index).getAttribute('aria-label');

@@ -28,12 +28,13 @@ export function ActionButton({
   disabled,
   style,
 }: ActionButtonProps): ReactElement {
-  const { tones, onInk, tonal } = usePalette();
+  const { tones, onInk, tonal, card } = usePalette();
   const brand = tones.brand.ink;
   const { color, ...surface } = {
     primary: { color: onInk, backgroundColor: brand },
     tonal: { color: brand, backgroundColor: tonal },
-    outline: { color: brand, borderColor: brand, borderWidth: 1 },
+    // With a ground of its own, it stays legible on a tinted note.
+    outline: { color: brand, backgroundColor: card, borderColor: brand, borderWidth: 1 },
     quiet: { color: brand, paddingHorizontal: space.sm },
     danger: { color: tones.bad.ink, backgroundColor: tones.bad.tint },
   }[variant];

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, raisedShadow, space } from '../constants/theme';
-import { usePalette } from '../hooks/appearance';
+import { useLayout, usePalette } from '../hooks/appearance';
 import { useFeedback, type Toast } from '../stores/feedback';
 import { ActionButton } from './Buttons';
 import { Icon } from './Icon';
@@ -12,6 +12,7 @@ import { Words } from './Words';
 
 function ToastView({ words, tone }: Toast): ReactElement {
   const { tones, onInk } = usePalette();
+  const { isLargeText } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   // News comes unasked, perhaps in mid-typing, so it keeps clear of the keyboard and a page's footer.
   const place = tone === 'brand' ? { top: top + space.sm } : { bottom: bottom + 72 };
@@ -23,7 +24,7 @@ function ToastView({ words, tone }: Toast): ReactElement {
           color={onInk}
           size={20}
         />
-        <Words tone="onInk" weight="medium">
+        <Words tone="onInk" weight="medium" size={isLargeText ? 'small' : 'body'}>
           {words}
         </Words>
       </View>

@@ -2,8 +2,8 @@ import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import Switch from 'react-native-ui-lib/switch';
-import { corner, space } from '../constants/theme';
-import { usePalette, useSay, useType, type Wording } from '../hooks/appearance';
+import { corner, space, TOUCH_TARGET } from '../constants/theme';
+import { useLayout, usePalette, useSay, useType, type Wording } from '../hooks/appearance';
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -27,6 +27,7 @@ export const inputBox = {
 export function TextBox({ label, placeholder, isInvalid, style, ...input }: TextBoxProps): ReactElement {
   const { card, edge, text, quiet, tones } = usePalette();
   const say = useSay();
+  const { textScale } = useLayout();
   const colors = { backgroundColor: card, borderColor: isInvalid ? tones.bad.ink : edge, color: text };
   return (
     <TextInput
@@ -38,7 +39,7 @@ export function TextBox({ label, placeholder, isInvalid, style, ...input }: Text
         inputBox,
         colors,
         { fontSize: useType('body').fontSize },
-        input.multiline && styles.tall,
+        input.multiline && { minHeight: 112 * textScale, textAlignVertical: 'top' },
         style,
       ]}
     />
@@ -54,7 +55,7 @@ export function SearchBox({
   value: string;
   onChange(text: string): void;
 }): ReactElement {
-  const { quiet, line } = usePalette();
+  const { quiet } = usePalette();
   return (
     <View style={styles.search}>
       <TextBox
@@ -65,7 +66,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={60}
-        style={[styles.searchInput, { borderColor: line }]}
+        style={{ paddingLeft: TOUCH_TARGET, paddingRight: value ? TOUCH_TARGET : space.xs }}
       />
       <View style={styles.glass}>
         <Icon name="search" color={quiet} />
@@ -120,9 +121,7 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps): ReactEl
 const drawnOnly = { accessible: false, accessibilityRole: 'none', focusable: false } as const;
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 112, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },
-  searchInput: { paddingHorizontal: 44 },
   glass: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },

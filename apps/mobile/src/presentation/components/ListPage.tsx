@@ -6,7 +6,7 @@ import { usePalette, type Wording } from '../hooks/appearance';
 import type { PagedReply } from '../hooks/replies';
 import { ActionButton } from './Buttons';
 import { Icon } from './Icon';
-import { column, Frame, usePullToRefresh, type FrameProps } from './Page';
+import { column, Frame, scrollsByKeyboard, usePullToRefresh, type FrameProps } from './Page';
 import { Divider } from './Rows';
 import { Loaded, Message, type MessageProps } from './States';
 import { Tappable } from './Tappable';
@@ -62,6 +62,7 @@ export function ListPage<Item extends { id: string }>({
         </Tappable>
       )}
       <FlatList
+        {...scrollsByKeyboard}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) =>

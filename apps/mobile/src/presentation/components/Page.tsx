@@ -3,6 +3,7 @@ import { phrase } from '@smart-community/core/phrase';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -86,12 +87,16 @@ export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   return <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
 }
 
+/** In a browser, lets the keyboard scroll a page that has no control in it. */
+export const scrollsByKeyboard = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
 /** An ordinary screen: a frame around one scrolling column. */
 export function Page({ children, ...frame }: FrameProps): ReactElement {
   const refreshControl = usePullToRefresh();
   return (
     <Frame {...frame}>
       <ScrollView
+        {...scrollsByKeyboard}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.content]}
         {...(frame.reply && { refreshControl })}

@@ -3,6 +3,9 @@ import { usePalette, useSay, useType } from '../../hooks/appearance';
 import { inputBox } from '../Inputs';
 import type { CalendarBoxProps } from './CalendarBox';
 
+/** What react-native-web gives all other text. */
+const SYSTEM_FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export function CalendarBox({ label, mode, value, onChange }: CalendarBoxProps): ReactElement {
   const { card, edge, text, isDark } = usePalette();
   const { minHeight, borderRadius, paddingHorizontal } = inputBox;
@@ -22,7 +25,7 @@ export function CalendarBox({ label, mode, value, onChange }: CalendarBoxProps):
         background: card,
         color: text,
         colorScheme: isDark ? 'dark' : 'light',
-        font: `${useType('body').fontSize}px system-ui, sans-serif`,
+        font: `${useType('body').fontSize}px ${SYSTEM_FONTS}`,
       }}
     />
   );

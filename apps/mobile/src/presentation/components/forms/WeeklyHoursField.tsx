@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { corner, space } from '../../constants/theme';
-import { usePalette, useSay } from '../../hooks/appearance';
+import { useLayout, usePalette, useSay } from '../../hooks/appearance';
 import { ActionButton, IconButton } from '../Buttons';
 import { Cluster, Stack } from '../Layout';
 import { Pills } from '../Pills';
@@ -25,6 +25,7 @@ interface SpanEditorProps {
 }
 
 function SpanEditor({ span, onChange, onRemove }: SpanEditorProps): ReactElement {
+  const { textScale } = useLayout();
   const toggle = (day: number): void =>
     onChange({ ...span, days: week.filter(other => span.days.includes(other) !== (other === day)) });
   return (
@@ -32,7 +33,7 @@ function SpanEditor({ span, onChange, onRemove }: SpanEditorProps): ReactElement
       <Pills options={dayOptions} value={span.days} onChange={toggle} />
       <Cluster>
         {(['from', 'to'] as const).map(edge => (
-          <Stack key={edge} style={styles.time}>
+          <Stack key={edge} style={{ flexGrow: 1, flexBasis: 110 * textScale }}>
             <CalendarBox
               label={edges[edge]}
               mode="time"
@@ -97,5 +98,4 @@ export function WeeklyHoursField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   span: { borderWidth: 1, borderRadius: corner.md, padding: space.sm },
-  time: { flexGrow: 1, flexBasis: 110 },
 });

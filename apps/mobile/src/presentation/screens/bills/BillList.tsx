@@ -35,7 +35,7 @@ export function BillList({ showsUnit, onOpen, ...page }: BillListProps): ReactEl
       renderItem={bill => (
         <Stack>
           {opensPeriod.has(bill) && (
-            <Words role="heading" weight="medium" tone="quiet" style={{ marginTop: space.sm }}>
+            <Words role="heading" weight="medium" style={{ marginTop: space.sm }}>
               {periodLabel(bill.period)}
             </Words>
           )}

@@ -28,7 +28,7 @@ export default function BorrowingPage(): ReactElement {
       list={useList(lendItemApi.list)}
       renderItem={item => (
         <Row
-          icon="handyman"
+          icon="inventory-2"
           title={item.name}
           detail={item.note}
           tag={stockTag(item)}
@@ -36,7 +36,7 @@ export default function BorrowingPage(): ReactElement {
         />
       )}
       empty={{
-        icon: 'handyman',
+        icon: 'inventory-2',
         title: phrase('Nothing to borrow yet', '暂无可借物品'),
         hint: phrase('Ask the office what it can lend.', '请向物业咨询可借用的物品。'),
       }}

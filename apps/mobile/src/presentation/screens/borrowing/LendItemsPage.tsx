@@ -15,7 +15,7 @@ export default function LendItemsPage(): ReactElement {
       list={useList(lendItemApi.list)}
       renderItem={item => (
         <Row
-          icon="handyman"
+          icon="inventory-2"
           title={item.name}
           detail={phrase(`${item.total} in all`, `共 ${item.total} 件`)}
           tag={stockTag(item)}
@@ -23,7 +23,7 @@ export default function LendItemsPage(): ReactElement {
         />
       )}
       empty={{
-        icon: 'handyman',
+        icon: 'inventory-2',
         title: phrase('No items yet', '暂无物品'),
         hint: phrase(
           'Add what residents can borrow, such as a ladder.',

@@ -21,7 +21,7 @@ export function LoanRow({ loan }: { loan: Loan }): ReactElement {
   });
   return (
     <Row
-      icon="handyman"
+      icon="inventory-2"
       tone={loanTags[loan.status].tone}
       title={loan.itemName}
       detail={loanDates(loan, useCommunityTime())}

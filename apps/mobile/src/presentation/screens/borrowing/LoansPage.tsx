@@ -12,7 +12,7 @@ export default function LoansPage(): ReactElement {
       list={useList(loanApi.list)}
       renderItem={loan => <LoanRow loan={loan} />}
       empty={{
-        icon: 'handyman',
+        icon: 'inventory-2',
         title: phrase('Nothing borrowed yet', '暂无借用记录'),
         hint: phrase('Go back and choose an item.', '请返回并选择物品。'),
       }}

@@ -27,7 +27,7 @@ export const borrowing: AppFeature = {
     {
       screen: 'Borrowing',
       label: phrase('Borrowing', '便民借用'),
-      icon: 'handyman',
+      icon: 'inventory-2',
       access: 'member',
       order: 42,
     },
@@ -44,7 +44,7 @@ export const borrowing: AppFeature = {
     {
       screen: 'LendItems',
       label: phrase('Items to borrow', '借用物品'),
-      icon: 'handyman',
+      icon: 'inventory-2',
       access: 'amenities.manage',
       order: 23,
       group: 'life',

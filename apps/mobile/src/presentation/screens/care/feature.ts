@@ -46,8 +46,8 @@ export const care: AppFeature = {
       label: phrase('Care alerts', '关怀警报'),
       icon: 'sos',
       access: 'care.respond',
-      order: 50,
-      group: 'devices',
+      order: 1,
+      group: 'services',
     },
   ],
   slots: {

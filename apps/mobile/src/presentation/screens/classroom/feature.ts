@@ -22,5 +22,5 @@ export const classroom: AppFeature = {
     CourseEditor: lazy(() => import('./CourseEditorPage')),
   },
   homeTiles: [{ ...entry, tone: 'caution', access: 'member', order: 44 }],
-  manageRows: [{ ...entry, access: 'content.manage', order: 80, group: 'life' }],
+  manageRows: [{ ...entry, access: 'content.manage', order: 44, group: 'life' }],
 };

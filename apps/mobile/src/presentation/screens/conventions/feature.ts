@@ -24,6 +24,6 @@ export const conventions: AppFeature = {
   },
   homeTiles: [{ ...entry, screen: 'Conventions', tone: 'neutral', access: 'member', order: 54 }],
   manageRows: [
-    { ...entry, screen: 'ConventionVersions', access: 'content.manage', order: 91, group: 'services' },
+    { ...entry, screen: 'ConventionVersions', access: 'content.manage', order: 91, group: 'life' },
   ],
 };

@@ -24,7 +24,7 @@ export const doorDesk: AppFeature = {
     {
       screen: 'AssistedEntry',
       label: phrase('Open for someone', '代开门'),
-      icon: 'support-agent',
+      icon: 'lock-open',
       access: 'doors.assist',
       order: 1,
       group: 'doors',
@@ -32,7 +32,7 @@ export const doorDesk: AppFeature = {
     {
       screen: 'AccessLog',
       label: phrase('Access log', '通行记录'),
-      icon: 'receipt-long',
+      icon: 'history',
       access: 'log.read',
       order: 2,
       group: 'doors',

@@ -16,7 +16,7 @@ export const doorHealth: AppFeature = {
       label: phrase('Door alarms', '门禁报警'),
       icon: 'warning',
       access: 'doors.watch',
-      order: 22,
+      order: 3,
       group: 'doors',
     },
   ],

@@ -4,12 +4,11 @@ import { gatewayApi } from '@smart-community/core/gateways/api';
 import { phrase } from '@smart-community/core/phrase';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ActionButton } from '../../components/Buttons';
 import { ChoiceField } from '../../components/forms/Fields';
 import { Callout } from '../../components/Tag';
 import type { Form } from '../../hooks/form';
 import { useList } from '../../hooks/replies';
-import { useGo } from '../../navigation/types';
+import { NoGatewayNote } from '../gateways/GatewayField';
 import { builtInName } from '../gateways/presence';
 import type { DoorValues } from './AudienceFields';
 import { BrandFields } from './BrandFields';
@@ -26,7 +25,6 @@ interface ControllerFieldsProps {
 
 /** Which controller drives the door, through which gateway, and how to reach it. */
 export function ControllerFields({ form, door }: ControllerFieldsProps): ReactElement {
-  const go = useGo();
   const { control, setValue, clearErrors, getFieldState, trigger } = form;
   const [driver, gatewayId, settings] = useWatch({ control, name: ['driver', 'gatewayId', 'settings'] });
   const gateways = useList(gatewayApi.list, { all: true }).data;
@@ -70,22 +68,7 @@ export function ControllerFields({ form, door }: ControllerFieldsProps): ReactEl
         label={phrase('Gateway', '网关')}
         options={isReal ? onSite : [{ value: builtIn?.id ?? null, label: builtInName }, ...onSite]}
       />
-      {isReal && gateways && onSite.length === 0 && (
-        <Callout
-          tone="caution"
-          words={phrase(
-            'A real controller needs a gateway on its network.',
-            '真实控制器需要同一网络中的网关。',
-          )}
-        >
-          <ActionButton
-            variant="outline"
-            compact
-            label={phrase('Set up a gateway', '设置网关')}
-            onPress={() => go.navigate('Gateways')}
-          />
-        </Callout>
-      )}
+      {isReal && gateways && onSite.length === 0 && <NoGatewayNote />}
       {advice && <Callout words={advice} />}
       <BrandFields key={driver} form={form} driver={driver} keepsSecrets={door?.driver === driver} />
       {isReal && (

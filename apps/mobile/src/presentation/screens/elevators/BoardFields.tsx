@@ -1,6 +1,5 @@
 import { floorLabel, hallButtons } from '@smart-community/core/elevators/floors';
 import { floorsInput, relayBoardInput } from '@smart-community/core/elevators/registry';
-import { gatewayApi } from '@smart-community/core/gateways/api';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,7 +7,7 @@ import { ChoiceField, TextField } from '../../components/forms/Fields';
 import { optionsOf } from '../../components/Pills';
 import { Callout } from '../../components/Tag';
 import type { Form } from '../../hooks/form';
-import { useList } from '../../hooks/replies';
+import { GatewayField } from '../gateways/GatewayField';
 import { directionNames } from './CallStatus';
 import type { ElevatorValues } from './elevator-form';
 
@@ -32,7 +31,6 @@ function wiringOf(typedFloors: string, typedRelay: string | number): Phrase | nu
 }
 
 export function BoardFields({ form }: { form: Form<ElevatorValues> }): ReactElement {
-  const gateways = useList(gatewayApi.list, { all: true }).data?.filter(({ simulated }) => !simulated);
   const [floors, firstRelay, timedBy] = useWatch({
     control: form.control,
     name: ['floors', 'board.firstRelay', 'board.timedBy'],
@@ -40,21 +38,7 @@ export function BoardFields({ form }: { form: Form<ElevatorValues> }): ReactElem
   const wiring = wiringOf(floors, firstRelay);
   return (
     <>
-      <ChoiceField
-        form={form}
-        name="board.gatewayId"
-        label={phrase('Gateway', '网关')}
-        options={(gateways ?? []).map(({ id, name }) => ({ value: id, label: name }))}
-      />
-      {gateways?.length === 0 && (
-        <Callout
-          tone="caution"
-          words={phrase(
-            'A real board needs a gateway on its network. A manager sets one up under Gateways.',
-            '真实设备需要同一网络中的网关，请由物业经理在“网关”中设置。',
-          )}
-        />
-      )}
+      <GatewayField form={form} name="board.gatewayId" />
       <TextField
         form={form}
         name="board.address"

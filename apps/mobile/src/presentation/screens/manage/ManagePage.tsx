@@ -1,9 +1,10 @@
 import { communityApi } from '@smart-community/core/communities/api';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Grid, Panel, Section, Stack } from '../../components/Layout';
 import { column, Frame, usePullToRefresh } from '../../components/Page';
+import { Pills } from '../../components/Pills';
 import { RowGroup } from '../../components/Rows';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
@@ -23,6 +24,39 @@ const groups: [ManageGroup, Phrase][] = [
   ['devices', phrase('Devices', '设备')],
   ['community', phrase('Community', '小区')],
 ];
+
+/** More rows than this are too many to scroll through, so the menu can be narrowed to one group. */
+const LONG_MENU = 15;
+
+function Menu(): ReactElement {
+  const rows = useOffered(({ manageRows }) => manageRows);
+  const [chosen, setChosen] = useState<ManageGroup | null>(null);
+  const offered = groups
+    .map(([value, label]) => ({ value, label, entries: rows.filter(({ group }) => group === value) }))
+    .filter(({ entries }) => entries.length > 0);
+  const isLong = rows.length > LONG_MENU;
+  const only = isLong ? offered.find(({ value }) => value === chosen) : undefined;
+  return (
+    <>
+      {isLong && (
+        <Pills<ManageGroup | null>
+          options={[{ value: null, label: phrase('Everything', '全部功能') }, ...offered]}
+          value={only?.value ?? null}
+          onChange={setChosen}
+        />
+      )}
+      {(only ? [only] : offered).map(({ value, label, entries }) => (
+        <Section key={value} title={label}>
+          <RowGroup>
+            {entries.map(entry => (
+              <EntryRow key={entry.screen} {...entry} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </>
+  );
+}
 
 function Count({
   value,
@@ -59,7 +93,6 @@ export default function ManagePage(): ReactElement {
   const { isDesk, isLargeText } = useLayout();
   const hasTwoColumns = isDesk && !isLargeText;
   const counts = overview.data;
-  const rows = useOffered(({ manageRows }) => manageRows);
   return (
     <Frame
       title={phrase('Manage', '管理')}
@@ -92,20 +125,7 @@ export default function ManagePage(): ReactElement {
           <Slot name="manageTop" props={{}} />
         </Stack>
         <Stack gap="md" style={hasTwoColumns && styles.menu}>
-          {groups.map(([group, title]) => {
-            const entries = rows.filter(row => row.group === group);
-            return (
-              entries.length > 0 && (
-                <Section key={group} title={title}>
-                  <RowGroup>
-                    {entries.map(entry => (
-                      <EntryRow key={entry.screen} {...entry} />
-                    ))}
-                  </RowGroup>
-                </Section>
-              )
-            );
-          })}
+          <Menu />
         </Stack>
       </ScrollView>
     </Frame>

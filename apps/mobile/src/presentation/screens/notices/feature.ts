@@ -20,7 +20,7 @@ export const notices: AppFeature = {
     NoticeEditor: lazy(() => import('./NoticeEditorPage')),
   },
   homeTiles: [{ ...entry, access: 'applicant', order: 13 }],
-  manageRows: [{ ...entry, access: 'content.manage', order: 1, group: 'services' }],
+  manageRows: [{ ...entry, access: 'content.manage', order: 1, group: 'life' }],
   slots: {
     homeSection: { order: 20, access: 'applicant', Component: lazy(() => import('./LatestNotices')) },
   },

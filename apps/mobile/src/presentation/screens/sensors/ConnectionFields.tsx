@@ -1,16 +1,13 @@
-import { gatewayApi } from '@smart-community/core/gateways/api';
 import type { UnitAddress } from '@smart-community/core/people/units';
 import { phrase } from '@smart-community/core/phrase';
 import type { sensorInput } from '@smart-community/core/sensors/api';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { ChoiceField, TextField } from '../../components/forms/Fields';
 import { Panel } from '../../components/Layout';
-import { Callout } from '../../components/Tag';
 import type { Form } from '../../hooks/form';
-import { useList } from '../../hooks/replies';
-import { builtInName } from '../gateways/presence';
+import { GatewayField } from '../gateways/GatewayField';
 
 /** `unit` is kept beside its id, so that a draft can show which home was picked. */
 export type SensorValues = z.input<typeof sensorInput> & { unit?: UnitAddress | null };
@@ -25,29 +22,11 @@ interface ConnectionFieldsProps {
 
 /** Which gateway hears the sensor, and how. */
 export function ConnectionFields({ form, simulates, keepsPassword }: ConnectionFieldsProps): ReactElement {
-  const { control, setValue } = form;
-  const [gatewayId, transport] = useWatch({ control, name: ['gatewayId', 'transport'] });
-  const gateways = useList(gatewayApi.list, { all: true }).data;
-  const options = (gateways ?? [])
-    .filter(({ simulated }) => simulates || !simulated)
-    .map(({ id, name, simulated }) => ({ value: id, label: simulated ? builtInName : name }));
-  const onlyChoice = !gatewayId && options.length === 1 ? options[0]?.value : undefined;
-  useEffect(() => {
-    if (onlyChoice) setValue('gatewayId', onlyChoice);
-  }, [onlyChoice, setValue]);
+  const transport = useWatch({ control: form.control, name: 'transport' });
 
   return (
     <Panel>
-      <ChoiceField form={form} name="gatewayId" label={phrase('Gateway', '网关')} options={options} />
-      {gateways && options.length === 0 && (
-        <Callout
-          tone="caution"
-          words={phrase(
-            'A sensor needs a gateway on its network. A manager adds one under Manage → Gateways.',
-            '传感器需要同一网络中的网关，请物业经理在“管理 → 网关”中添加。',
-          )}
-        />
-      )}
+      <GatewayField form={form} name="gatewayId" offersBuiltIn={simulates} />
       <ChoiceField
         form={form}
         name="transport"

@@ -32,7 +32,7 @@ export default function SensorsPage(): ReactElement {
       [
         joinPhrases([sensorKindNames[kind], unit && unitLabel(unit), simulated && simulatedLabel]),
         trouble ??
-          (lastSeenAt && joinPhrases([phrase('Last report:', '最近上报：'), moment(lastSeenAt)], ' ')),
+          (lastSeenAt && joinPhrases([phrase('Last report: ', '最近上报：'), moment(lastSeenAt)], '')),
       ],
       '\n',
     );

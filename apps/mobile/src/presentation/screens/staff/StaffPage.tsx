@@ -3,10 +3,8 @@ import { staffApi } from '@smart-community/core/people/staff';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
-import { Section } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
-import { RowGroup } from '../../components/Rows';
-import { Words } from '../../components/Words';
+import { RowsAbove } from '../../components/RowsAbove';
 import { useAccount } from '../../hooks/account';
 import { useList } from '../../hooks/replies';
 import { useGo } from '../../navigation/types';
@@ -28,8 +26,7 @@ export default function StaffPage(): ReactElement {
       add={{ label: phrase('Invite a colleague', '邀请员工'), onPress: () => go.navigate('InviteStaff') }}
     >
       {invitations.length > 0 && (
-        <Section title={phrase('Invited', '待接受邀请')}>
-          <RowGroup>
+        <RowsAbove title={phrase('Invited', '待接受邀请')} listTitle={phrase('On the staff', '在职员工')}>
             {invitations.map(invitation => (
               <InviteeRow
                 key={invitation.id}
@@ -41,14 +38,7 @@ export default function StaffPage(): ReactElement {
                 }
               />
             ))}
-          </RowGroup>
-        </Section>
-      )}
-      {invitations.length > 0 && (
-        <Words role="heading" weight="medium">
-          {phrase('On the staff', '在职员工')}
-        </Words>
-      )}
+          </RowsAbove>)}
     </ListPage>
   );
 }

@@ -28,7 +28,7 @@ export const staff: AppFeature = {
     {
       screen: 'AuditTrail',
       label: phrase('Audit trail', '审计日志'),
-      icon: 'fact-check',
+      icon: 'policy',
       access: 'audit.read',
       order: 80,
       group: 'community',

@@ -26,5 +26,5 @@ export const surveys: AppFeature = {
     SurveyEditor: lazy(() => import('./SurveyEditorPage')),
   },
   homeTiles: [{ ...entry, screen: 'Surveys', tone: 'good', access: 'resident', order: 33 }],
-  manageRows: [{ ...entry, screen: 'ManageSurveys', access: 'content.manage', order: 90, group: 'services' }],
+  manageRows: [{ ...entry, screen: 'ManageSurveys', access: 'content.manage', order: 2, group: 'life' }],
 };

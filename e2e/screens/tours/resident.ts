@@ -2,7 +2,7 @@ import type { Tour } from '../tour';
 
 export default (async ({ open, shoot, t }) => {
   const newcomer = await open();
-  await newcomer.fill({ [t('Mobile number or e-mail', '手机号或邮箱')]: 'newcomer@example.com' });
+  await newcomer.fill({ [t('Mobile number or e-mail', '手机号或邮箱')]: 'stranger@example.com' });
   await shoot(newcomer, 'sign-in');
   await newcomer.tap(t('Get a code', '获取验证码'));
   const [code] = /\d{6}/.exec(await newcomer.text(/\d{6}/).innerText());

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space } from '../constants/theme';
-import { usePalette, type Wording } from '../hooks/appearance';
+import { useLayout, usePalette, type Wording } from '../hooks/appearance';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -29,6 +29,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { tones, onInk, tonal, card } = usePalette();
+  const { isLargeText } = useLayout();
   const brand = tones.brand.ink;
   const { color, ...surface } = {
     primary: { color: onInk, backgroundColor: brand },
@@ -44,7 +45,7 @@ export function ActionButton({
         {busy ? (
           <ActivityIndicator color={color} aria-hidden />
         ) : (
-          icon && <Icon name={icon} color={color} size={20} />
+          icon && !isLargeText && <Icon name={icon} color={color} size={20} />
         )}
         <Words
           weight="medium"

@@ -57,5 +57,5 @@ export function Pills<Value>({ options, value, onChange }: PillsProps<Value>): R
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: { justifyContent: 'center', paddingVertical: space.xs, maxWidth: '100%' },
-  pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: corner.xl, borderWidth: 1 },
+  pill: { paddingHorizontal: 12, paddingVertical: 7, borderRadius: corner.xl, borderWidth: 1 },
 });

@@ -1,41 +1,26 @@
 import { cameraApi, cameraInput } from '@smart-community/core/cameras/api';
-import { gatewayApi } from '@smart-community/core/gateways/api';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { call } from '../../../data/api';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, SubmitButton, TextField, ToggleField } from '../../components/forms/Fields';
+import { TextField, ToggleField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
-import { useAction } from '../../hooks/action';
 import { useApiForm, type Form } from '../../hooks/form';
-import { useList } from '../../hooks/replies';
 import { useGo, type Screens } from '../../navigation/types';
+import { GatewayField } from '../gateways/GatewayField';
 
 type Values = z.input<typeof cameraInput>;
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
 function SourceFields({ form, hasPassword }: { form: Form<Values>; hasPassword: boolean }): ReactElement {
-  const go = useGo();
-  const onSite = useList(gatewayApi.list, { all: true }).data?.filter(({ simulated }) => !simulated);
   return (
     <Panel>
-      <ChoiceField
-        form={form}
-        name="gatewayId"
-        label={phrase('Gateway on the camera’s network', '与摄像头同一网络的网关')}
-        options={(onSite ?? []).map(({ id, name }) => ({ value: id, label: name }))}
-      />
-      {onSite?.length === 0 && (
-        <ActionButton
-          variant="outline"
-          label={phrase('Set up a gateway', '设置网关')}
-          onPress={() => go.navigate('Gateways')}
-        />
-      )}
+      <GatewayField form={form} name="gatewayId" />
       <TextField
         form={form}
         name="address"
@@ -89,17 +74,11 @@ export default function CameraEditorPage({ camera }: Screens['CameraEditor']): R
     onDone: () => go.goBack(),
   });
   const isSimulated = useWatch({ control: form.control, name: 'simulated' });
-  const deletion = phrase('Delete the camera', '删除摄像头');
-  const remove = useAction(() => call(cameraApi.remove, { params }), {
-    ask: { title: phrase('Delete this camera?', '删除该摄像头？'), action: deletion, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
+    <FormPage
       title={camera ? phrase('Edit the camera', '编辑摄像头') : phrase('Add a camera', '添加摄像头')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <ToggleField
@@ -124,9 +103,14 @@ export default function CameraEditorPage({ camera }: Screens['CameraEditor']): R
             label={phrase('Watch', '查看画面')}
             onPress={() => go.navigate('Camera', camera)}
           />
-          <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+          <AskFirstButton
+            label={phrase('Delete the camera', '删除摄像头')}
+            question={phrase('Delete this camera?', '删除该摄像头？')}
+            act={() => call(cameraApi.remove, { params })}
+            onDone={() => go.goBack()}
+          />
         </>
       )}
-    </Page>
+    </FormPage>
   );
 }

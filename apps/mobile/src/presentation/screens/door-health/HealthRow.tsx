@@ -14,9 +14,9 @@ export function HealthRow({
   const { moment } = useCommunityTime();
   const { alarm, contact, trouble, since, lastSeenAt } = health;
   const lastSeen = lastSeenAt
-    ? joinPhrases([phrase('Last seen:', '最近在线：'), moment(lastSeenAt)], ' ')
+    ? joinPhrases([phrase('Last seen: ', '最近在线：'), moment(lastSeenAt)], '')
     : phrase('Never seen', '从未连通');
-  const began = since && joinPhrases([phrase('Since:', '开始于：'), moment(since)], ' ');
+  const began = since && joinPhrases([phrase('Since: ', '开始于：'), moment(since)], '');
   const lines = [
     !alarm && contact && doorContactNames[contact],
     alarm && alarm !== 'offline' ? began : lastSeen,

@@ -42,7 +42,7 @@ function HoldControls({ rules: { id, name, hold, online } }: { rules: DoorRules 
               tone="caution"
               title={phrase(`${name} is held open`, `${name}常开中`)}
               hint={joinPhrases([
-                joinPhrases([phrase('Ends:', '截止：'), moment(hold.until)], ' '),
+                joinPhrases([phrase('Ends: ', '截止：'), moment(hold.until)], ''),
                 hold.byName,
               ])}
             />

@@ -31,7 +31,7 @@ export default function RuleRows({ door: { id, kind, occupied } }: Slots['doorSe
           title={phrase('Hold open', '临时常开')}
           detail={
             rules?.hold
-              ? joinPhrases([phrase('Ends:', '截止：'), moment(rules.hold.until)], ' ')
+              ? joinPhrases([phrase('Ends: ', '截止：'), moment(rules.hold.until)], '')
               : phrase('For a move or a delivery', '用于搬家、送货等')
           }
           tag={rules?.hold && { label: phrase('Unlocked', '常开中'), tone: 'caution' }}

@@ -24,7 +24,7 @@ export default function GatewaysPage(): ReactElement {
             title={gateway.simulated ? builtInName : gateway.name}
             detail={
               gateway.lastSeenAt &&
-              joinPhrases([phrase('Last seen:', '最近在线：'), moment(gateway.lastSeenAt)], ' ')
+              joinPhrases([phrase('Last seen: ', '最近在线：'), moment(gateway.lastSeenAt)], '')
             }
             tag={
               gateway.paired

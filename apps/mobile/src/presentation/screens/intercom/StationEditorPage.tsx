@@ -10,8 +10,10 @@ import { pageApi } from '@smart-community/core/streams/api';
 import { useState, type ReactElement } from 'react';
 import { call } from '../../../data/api';
 import { useSettings } from '../../../data/settings';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { SearchBox } from '../../components/Inputs';
 import { Panel } from '../../components/Layout';
 import { Page } from '../../components/Page';
@@ -95,30 +97,16 @@ export default function StationEditorPage({ station }: Screens['DoorStationEdito
     },
     onDone: setPairing,
   });
-  const deletion = phrase('Delete the door station', '删除门口机');
-  const remove = useAction(() => call(stationApi.remove, { params }), {
-    ask: {
-      title: phrase('Delete this door station?', '删除该门口机？'),
-      action: deletion,
-      isDestructive: true,
-    },
-    onDone: () => go.goBack(),
-  });
 
   if (pairing) return <PairingPage {...pairing} />;
   return (
-    <Page
+    <FormPage
       title={
         station ? phrase('Edit the door station', '编辑门口机') : phrase('Add a door station', '添加门口机')
       }
-      footer={
-        <SubmitButton
-          form={form}
-          label={station ? phrase('Save', '保存') : phrase('Get a pairing code', '获取配对码')}
-        />
-      }
+      form={form}
+      submitLabel={station ? phrase('Save', '保存') : phrase('Get a pairing code', '获取配对码')}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         {(search !== '' || Boolean(doors.data?.next)) && (
@@ -135,9 +123,14 @@ export default function StationEditorPage({ station }: Screens['DoorStationEdito
       {station && (
         <>
           <ActionButton variant="tonal" label={pairAgain} busy={reset.isBusy} onPress={reset.run} />
-          <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+          <AskFirstButton
+            label={phrase('Delete the door station', '删除门口机')}
+            question={phrase('Delete this door station?', '删除该门口机？')}
+            act={() => call(stationApi.remove, { params })}
+            onDone={() => go.goBack()}
+          />
         </>
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { call } from '../../../data/api';
 import type { Position } from '../../../domain/nearby';
 import { findPosition } from '../../../infrastructure/position';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { ActionButton } from '../../components/Buttons';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { useAccount } from '../../hooks/account';
 import { useAction } from '../../hooks/action';
@@ -48,17 +49,11 @@ export default function PlaceEditorPage({ place }: Screens['PlaceEditor']): Reac
       form.setValue(axis, found.point[axis].toFixed(6), { shouldValidate: true });
     form.setValue('datum', 'wgs84');
   });
-  const deletion = phrase('Delete the place', '删除地点');
-  const remove = useAction(() => call(placeApi.remove, { params }), {
-    ask: { title: phrase('Delete this place?', '删除该地点？'), action: deletion, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
+    <FormPage
       title={place ? phrase('Edit the place', '编辑地点') : phrase('Add a place', '添加地点')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField form={form} name="name" label={phrase('Name', '名称')} />
         <ChoiceField
@@ -101,7 +96,14 @@ export default function PlaceEditorPage({ place }: Screens['PlaceEditor']): Reac
         />
         <PositionNote position={position} />
       </Panel>
-      {place && <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />}
-    </Page>
+      {place && (
+        <AskFirstButton
+          label={phrase('Delete the place', '删除地点')}
+          question={phrase('Delete this place?', '删除该地点？')}
+          act={() => call(placeApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
+      )}
+    </FormPage>
   );
 }

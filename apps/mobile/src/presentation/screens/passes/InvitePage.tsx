@@ -70,7 +70,7 @@ function InviteForm({ doors }: { doors: Door[] }): ReactElement {
           form={form}
           name="hours"
           label={phrase('Valid for (1–24 hours)', '有效时长（1–24 小时）')}
-          hint={end === undefined ? undefined : joinPhrases([phrase('Ends:', '截止：'), moment(end)], ' ')}
+          hint={end === undefined ? undefined : joinPhrases([phrase('Ends: ', '截止：'), moment(end)], '')}
           inputMode="numeric"
         />
         <TextField

@@ -5,11 +5,11 @@ import { categoryNames, ticketKindNames } from '@smart-community/core/tickets/wo
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { call, uploadPhotos } from '../../../data/api';
-import { ChoiceField, DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { ChoiceField, TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { PhotosField } from '../../components/forms/PhotosField';
 import { useUsualUnitId, WhichHomeField } from '../../components/forms/WhichHomeField';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { optionsOf } from '../../components/Pills';
 import { Callout } from '../../components/Tag';
 import { useAccount } from '../../hooks/account';
@@ -38,8 +38,7 @@ export default function NewTicketPage({ desk }: Screens['NewTicket']): ReactElem
     onDone: ({ id }) => go.replace('Ticket', { id }),
   });
   return (
-    <Page title={words.add} footer={<SubmitButton form={form} label={phrase('Submit', '提交')} />}>
-      <DraftNote form={form} />
+    <FormPage title={words.add} form={form} submitLabel={phrase('Submit', '提交')}>
       <Panel>
         <ChoiceField
           form={form}
@@ -69,6 +68,6 @@ export default function NewTicketPage({ desk }: Screens['NewTicket']): ReactElem
         />
       </Panel>
       <Callout icon="visibility" words={words.readers} />
-    </Page>
+    </FormPage>
   );
 }

@@ -46,7 +46,7 @@ export const tickets: AppFeature = {
       label: phrase('Dispatch board', '维修派单'),
       icon: 'build',
       access: 'tickets.work',
-      order: 10,
+      order: 20,
       group: 'services',
     },
     {
@@ -54,7 +54,7 @@ export const tickets: AppFeature = {
       label: phrase('Complaints desk', '投诉表扬处理'),
       icon: 'thumbs-up-down',
       access: 'tickets.work',
-      order: 11,
+      order: 21,
       group: 'services',
     },
   ],

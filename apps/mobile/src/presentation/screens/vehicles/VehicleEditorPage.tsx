@@ -4,14 +4,13 @@ import { readPlate } from '@smart-community/core/vehicles/plate';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call } from '../../../data/api';
-import { ActionButton } from '../../components/Buttons';
-import { DraftNote, SubmitButton, TextField } from '../../components/forms/Fields';
+import { AskFirstButton } from '../../components/AskFirstButton';
+import { TextField } from '../../components/forms/Fields';
+import { FormPage } from '../../components/forms/FormPage';
 import { useUsualUnitId, WhichHomeField } from '../../components/forms/WhichHomeField';
 import { Panel } from '../../components/Layout';
-import { Page } from '../../components/Page';
 import { Callout } from '../../components/Tag';
 import { useAccount } from '../../hooks/account';
-import { useAction } from '../../hooks/action';
 import { useApiForm } from '../../hooks/form';
 import { useSettled } from '../../hooks/timing';
 import { useGo, type Screens } from '../../navigation/types';
@@ -38,17 +37,11 @@ export default function VehicleEditorPage({ vehicle }: Screens['VehicleEditor'])
   });
   const typed = readPlate(useWatch({ control: form.control, name: 'plate' }));
   const isResting = useSettled(typed, TYPING_PAUSE) === typed;
-  const deletion = phrase('Delete the vehicle', '删除车辆');
-  const remove = useAction(() => call(vehicleApi.remove, { params }), {
-    ask: { title: phrase('Delete this vehicle?', '删除该车辆？'), action: deletion, isDestructive: true },
-    onDone: () => go.goBack(),
-  });
   return (
-    <Page
+    <FormPage
       title={vehicle ? phrase('Edit the vehicle', '编辑车辆') : phrase('Add a vehicle', '添加车辆')}
-      footer={<SubmitButton form={form} label={phrase('Save', '保存')} />}
+      form={form}
     >
-      <DraftNote form={form} />
       <Panel>
         <TextField
           form={form}
@@ -69,8 +62,13 @@ export default function VehicleEditorPage({ vehicle }: Screens['VehicleEditor'])
         />
       )}
       {vehicle && (
-        <ActionButton variant="danger" label={deletion} busy={remove.isBusy} onPress={remove.run} />
+        <AskFirstButton
+          label={phrase('Delete the vehicle', '删除车辆')}
+          question={phrase('Delete this vehicle?', '删除该车辆？')}
+          act={() => call(vehicleApi.remove, { params })}
+          onDone={() => go.goBack()}
+        />
       )}
-    </Page>
+    </FormPage>
   );
 }

@@ -19,9 +19,8 @@ test('staff register a relay board, and a resident calls the car and sees what t
     Address: await plugIn(car),
   });
   await office.sees(/Relay 6: floor 3 down/);
+  // The only gateway is chosen unasked.
   await office.tap('Save');
-  await office.sees('Choose a gateway');
-  await office.tap('Gatehouse', 'Save');
   await office.sees('Gateway online');
 
   await resident.tap('Call Elevator', 'Floor 2', 'Up', 'Call to floor 2');

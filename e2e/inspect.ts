@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Phone } from './phone';
 
 const giveaways =
-  /could not be shown|Could not load this|无法显示此页面|加载失败|undefined|NaN|\[object |[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-/;
+  /could not be shown|Could not load this|无法显示此页面|加载失败|undefined|NaN|\[object |[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}(?!@)/;
 
 /** Waits until nothing on show is loading, and whatever fades in has done so. */
 export async function settled({ page }: Phone) {

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshReplies } from '../../data/cache';
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '../constants/theme';
 import { usePalette, type Wording } from '../hooks/appearance';
+import { useIsInFront } from '../hooks/focus';
 import type { Reply } from '../hooks/replies';
 import { IconButton } from './Buttons';
 import { OfflineStrip } from './States';
@@ -60,10 +61,13 @@ function TitleBar({
 export function Frame({ header, reply, footer, children, ...bar }: FrameProps): ReactElement {
   const { page, card, line } = usePalette();
   const { top, left, right } = useSafeAreaInsets();
+  // In a browser, a tab that was left stays behind the present one, where the Tab key would still reach it.
+  const inert = !useIsInFront();
   const edge = { backgroundColor: card, borderColor: line };
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      {...(Platform.OS === 'web' && { inert })}
       style={[styles.fill, { backgroundColor: page, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.top, edge, { paddingTop: top }]}>{header ?? <TitleBar {...bar} />}</View>

@@ -38,7 +38,9 @@ test('at a desk, the office invites a colleague and settles a bill by keyboard a
   const params = await issueBill(world, admin, residents[0].unitId);
   const desk = await openPhone({ as: admin, width: 1280 });
   const keys = keysOf(desk);
-  await keys.press('Enter', 'Manage', 'Staff', 'Invite a colleague');
+  await keys.press('Enter', 'Manage', 'People');
+  await desk.missing('Gateways');
+  await keys.press('Enter', 'Staff', 'Invite a colleague');
   await keys.type('Name', 'Zhao');
   await keys.type('Their mobile number or e-mail', 'zhao@example.com');
   await keys.press('Space', 'Finance', 'Send the invitation');
@@ -47,7 +49,7 @@ test('at a desk, the office invites a colleague and settles a bill by keyboard a
     .toMatchObject([{ title: 'finance' }]);
   await desk.sees('Finance · zhao@example.com');
 
-  await keys.press('Enter', 'Back', 'Bills', 'Management fee · ¥120.00', 'Void the bill');
+  await keys.press('Enter', 'Back', 'Services', 'Bills', 'Management fee · ¥120.00', 'Void the bill');
   await keys.type('Reason', 'Second thoughts');
   await desk.page.keyboard.press('Escape');
   await desk.missing('The household will see this.');

@@ -32,7 +32,7 @@ const noticesBefore = prepared((db, { communityId, userId, beforeAt, beforeId, l
     .where(sql<SqlBool>`("createdAt", id) < (${beforeAt}, ${beforeId})`)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    // One more tells whether a page follows. Added here, since SQLite plans a bare `limit ?` afresh on every call.
+    // One more tells whether a page follows.
     .limit(sql<number>`${limit} + 1`),
 );
 

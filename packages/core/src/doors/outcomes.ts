@@ -42,7 +42,7 @@ export const outcomes = {
   too_many_tries: denied('Too many wrong PINs. Wait a few minutes', '密码错误次数过多，请稍后再试'),
   clock_fault: denied('The door’s clock is wrong, so it takes no codes', '门禁时钟异常，暂时无法扫码'),
   roster_stale: denied('The door has been offline for too long', '门禁离线时间过长'),
-  call_over: { ...denied('The call is over', '通话已结束'), status: 409 },
+  call_over: { ...denied('This call has ended', '通话已结束'), status: 409 },
   no_response: failed(504, 'Door did not respond', '门禁没有响应'),
   device_refused: failed(424, 'The door’s controller refused to open', '门禁控制器拒绝开门'),
   stale_tap: failed(

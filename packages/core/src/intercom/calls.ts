@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { done, id, instant, instantInput, phraseSchema, requestId } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
-import { problem } from '../api/problem';
+import { refusalFor } from '../doors/outcomes';
+import { problem, type Problem } from '../api/problem';
 import { route } from '../api/route';
 import { streamLinkSchema } from '../streams/api';
 import { callStatuses } from './status';
@@ -84,7 +85,7 @@ export const callApi = {
 };
 
 export const callProblems = {
-  over: problem(409, 'call_over', 'This call has ended', '通话已结束'),
+  over: (): Problem => refusalFor('call_over'),
   taken: problem(409, 'call_taken', 'This call was answered on another phone', '该呼叫已在其他手机上接听'),
   notToYou: problem(409, 'call_outgoing', 'You cannot answer your own call', '不能接听自己发起的呼叫'),
   noDoor: problem(409, 'call_has_no_door', 'This call is not from a door', '该呼叫并非来自门口机'),

@@ -2,7 +2,7 @@ import { phrase } from '@smart-community/core/phrase';
 import { Component, Suspense, type ReactNode } from 'react';
 import { ActionButton } from './Buttons';
 import { Page } from './Page';
-import { Message } from './States';
+import { Message, Spinner } from './States';
 
 interface CrashGuardProps {
   /** A broken part of a page is left out. A broken page says so. */
@@ -19,7 +19,8 @@ export class CrashGuard extends Component<CrashGuardProps, { hasCrashed: boolean
   }
 
   override render(): ReactNode {
-    if (!this.state.hasCrashed) return <Suspense>{this.props.children}</Suspense>;
+    if (!this.state.hasCrashed)
+      return <Suspense fallback={!this.props.isPart && <Spinner />}>{this.props.children}</Suspense>;
     if (this.props.isPart) return null;
     return (
       <Page title={phrase('Smart Community', '智慧社区')}>

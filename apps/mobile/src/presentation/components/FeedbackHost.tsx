@@ -1,40 +1,14 @@
 import { phrase } from '@smart-community/core/phrase';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corner, raisedShadow, space } from '../constants/theme';
-import { useLayout, usePalette } from '../hooks/appearance';
-import { useFeedback, type Toast } from '../stores/feedback';
+import { useFeedback } from '../stores/feedback';
 import { ActionButton } from './Buttons';
-import { Icon } from './Icon';
 import { Sheet } from './Sheet';
+import { ToastView } from './ToastView';
 import { Words } from './Words';
-
-function ToastView({ words, tone }: Toast): ReactElement {
-  const { tones, onInk } = usePalette();
-  const { isLargeText } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
-  // News comes unasked, perhaps in mid-typing, so it keeps clear of the keyboard and a page's footer.
-  const place = tone === 'brand' ? { top: top + space.sm } : { bottom: bottom + 72 };
-  return (
-    <View style={[styles.lane, place]}>
-      <View role="alert" style={[styles.toast, { backgroundColor: tones[tone].ink }]}>
-        <Icon
-          name={tone === 'good' ? 'check-circle' : tone === 'bad' ? 'error' : 'notifications'}
-          color={onInk}
-          size={20}
-        />
-        <Words tone="onInk" weight="medium" size={isLargeText ? 'small' : 'body'}>
-          {words}
-        </Words>
-      </View>
-    </View>
-  );
-}
 
 /** Draws the one toast and the one question that can be up at a time. */
 export function FeedbackHost(): ReactElement {
-  const { toast, question } = useFeedback();
+  const { toast, question, sheets } = useFeedback();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -45,7 +19,7 @@ export function FeedbackHost(): ReactElement {
   }, [toast]);
   return (
     <>
-      {toast && <ToastView {...toast} />}
+      {toast && sheets.length === 0 && <ToastView {...toast} />}
       {question && (
         <Sheet title={question.title} onClose={() => question.answer(false)}>
           {question.message ? <Words tone="quiet">{question.message}</Words> : null}
@@ -64,23 +38,3 @@ export function FeedbackHost(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  lane: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  toast: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: 12,
-    borderRadius: corner.xl,
-    boxShadow: raisedShadow,
-  },
-});

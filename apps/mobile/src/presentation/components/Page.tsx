@@ -1,7 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { phrase } from '@smart-community/core/phrase';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  BackHandler,
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
@@ -43,6 +44,15 @@ function TitleBar({
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const isFirst = !navigation || navigation.getState().routes[0]?.key === route?.key;
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (navigation?.isFocused() === false) return false;
+      onBack();
+      return true;
+    });
+    return () => listening.remove();
+  }, [onBack, navigation]);
   const goBack = onBack ?? (isFirst ? undefined : navigation.goBack);
   return (
     <View style={styles.titleBar}>

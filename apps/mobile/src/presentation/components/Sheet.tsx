@@ -1,10 +1,12 @@
 import { phrase } from '@smart-community/core/phrase';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space } from '../constants/theme';
 import { useLayout, usePalette, useSay, type Wording } from '../hooks/appearance';
+import { useFeedback } from '../stores/feedback';
 import { IconButton } from './Buttons';
+import { ToastView } from './ToastView';
 import { Words } from './Words';
 
 interface SheetProps {
@@ -13,6 +15,16 @@ interface SheetProps {
   hideTitle?: boolean;
   onClose(): void;
   children: ReactNode;
+}
+
+function ToastOnTop(): ReactElement | null {
+  const id = useId();
+  useEffect(() => {
+    useFeedback.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    return () => useFeedback.setState(({ sheets }) => ({ sheets: sheets.filter(open => open !== id) }));
+  }, [id]);
+  const toast = useFeedback(state => (state.sheets.at(-1) === id ? state.toast : null));
+  return toast && <ToastView {...toast} />;
 }
 
 /** Rises from the bottom on a phone, and is a dialog at a desk. Render it only while it is open. */
@@ -50,6 +62,7 @@ export function Sheet({ title, hideTitle, onClose, children }: SheetProps): Reac
           </View>
         </View>
       </KeyboardAvoidingView>
+      <ToastOnTop />
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components/CrashGuard';
 import { Icon } from '../components/Icon';
@@ -56,6 +57,7 @@ export function Tabs(): ReactElement {
           }),
           tabBarStyle: isDesk ? { minWidth: 220 } : { height: 58 + bottom },
           tabBarLabelStyle: {
+            ...(Platform.OS === 'web' && { fontFamily: 'System' }),
             fontSize: isDesk ? typeSize.body : typeSize.tiny,
             lineHeight: isDesk ? 20 : 16,
           },

@@ -20,10 +20,12 @@ export interface Question {
 
 interface Feedback {
   toast: Toast | null;
+  /** The open sheets. The last draws the toast, which would otherwise be beneath it. */
+  sheets: string[];
   question: (Question & { answer(isYes: boolean): void }) | null;
 }
 
-export const useFeedback = create<Feedback>(() => ({ toast: null, question: null }));
+export const useFeedback = create<Feedback>(() => ({ toast: null, sheets: [], question: null }));
 
 export function showToast(words: Wording, tone: Tone = 'good'): void {
   useFeedback.setState({ toast: { words, tone } });

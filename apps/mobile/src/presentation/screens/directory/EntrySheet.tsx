@@ -108,7 +108,7 @@ export function EntrySheet({
   const [isReporting, setReporting] = useState(false);
   const communityName = useAccount().community?.name ?? '';
   const say = useSay();
-  // Toasts and questions cannot show above an open sheet.
+  // A question cannot show above an open sheet.
   const closing = (action: () => unknown) => (): unknown => (onClose(), action());
   const lines = [
     { ...line, name: '' },

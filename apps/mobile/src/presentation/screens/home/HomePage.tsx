@@ -29,7 +29,7 @@ function ServiceTile({ screen, label, icon, tone }: Entry): ReactElement {
       style={[styles.tile, { backgroundColor: usePalette().card }]}
     >
       <IconBadge name={icon} tone={tone} size={44} />
-      <Words size="small" center>
+      <Words size="tiny" center>
         {label}
       </Words>
     </Tappable>

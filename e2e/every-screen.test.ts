@@ -56,7 +56,10 @@ async function readScreens(phone: Phone, tabs: string[]) {
   const screens = new Map<string, string[]>();
   for (const tab of tabs) {
     for await (const name of eachScreenOf(phone, tab)) {
-      screens.set(`${tab}: ${name}`, (await wordsOn(phone)).map(text => text.replace(/[\d.]+/g, '#')));
+      screens.set(
+        `${tab}: ${name}`,
+        (await wordsOn(phone)).map(text => text.replace(/[\d.]+/g, '#')),
+      );
     }
   }
   return screens;

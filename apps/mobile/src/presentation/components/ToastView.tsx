@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, raisedShadow, space } from '../constants/theme';
-import { usePalette } from '../hooks/appearance';
+import { useLayout, usePalette } from '../hooks/appearance';
 import type { Toast } from '../stores/feedback';
 import { Icon } from './Icon';
 import { Words } from './Words';

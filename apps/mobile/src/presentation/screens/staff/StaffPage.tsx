@@ -27,18 +27,19 @@ export default function StaffPage(): ReactElement {
     >
       {invitations.length > 0 && (
         <RowsAbove title={phrase('Invited', '待接受邀请')} listTitle={phrase('On the staff', '在职员工')}>
-            {invitations.map(invitation => (
-              <InviteeRow
-                key={invitation.id}
-                invitation={invitation}
-                cancel={
-                  outranks(invitation.title, own)
-                    ? undefined
-                    : () => call(staffApi.cancelInvitation, { params: { id: invitation.id } })
-                }
-              />
-            ))}
-          </RowsAbove>)}
+          {invitations.map(invitation => (
+            <InviteeRow
+              key={invitation.id}
+              invitation={invitation}
+              cancel={
+                outranks(invitation.title, own)
+                  ? undefined
+                  : () => call(staffApi.cancelInvitation, { params: { id: invitation.id } })
+              }
+            />
+          ))}
+        </RowsAbove>
+      )}
     </ListPage>
   );
 }

@@ -1,7 +1,7 @@
 import { doorApi } from '@smart-community/core/doors/api';
 import type { Compilable } from 'kysely';
 import { cursorAfter, readCursor } from '../platform/database/paging';
-import { prepared } from '../platform/database/prepared';
+import { preparedWithList } from '../platform/database/prepared';
 import type { Db } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import { doorRightsOf, presentDoor, selectDoors, type ListedDoor } from './queries';
@@ -11,24 +11,14 @@ interface Params {
   afterKey: string;
   afterId: string;
   limit: number;
-  [group: number]: string;
 }
 
-function doorsAdmitting(
-  db: Db,
-  params: Params,
-  groupCount: number,
-  isStaff: boolean,
-): Compilable<ListedDoor> {
+function doorsAdmitting(db: Db, params: Params, groups: string[], isStaff: boolean): Compilable<ListedDoor> {
   const admitting = db
     .selectFrom('doorGroups')
     .select('doorId')
     .where('communityId', '=', params.communityId)
-    .where(
-      'accessGroup',
-      'in',
-      Array.from({ length: groupCount }, (_, index) => params[index]!),
-    );
+    .where('accessGroup', 'in', groups);
   return selectDoors(db, params.communityId)
     .$if(!isStaff, doors => doors.clearWhere())
     .where(where =>
@@ -42,24 +32,23 @@ function doorsAdmitting(
     .limit(params.limit);
 }
 
+const doorsOfResident = preparedWithList((db, params: Params, groups) =>
+  doorsAdmitting(db, params, groups, false),
+);
+const doorsOfStaff = preparedWithList((db, params: Params, groups) =>
+  doorsAdmitting(db, params, groups, true),
+);
+
 /**
  * Lists by group index what `decideAccess` would allow. A resident's groups alone confine the query to
  * the community, which keeps the planner from walking every home's door. Staff reach vacant homes from Manage.
  */
 export function addMyDoorsRoute({ router, store, clock }: Server): void {
-  const queries = new Map<string, ReturnType<typeof prepared<Params, ListedDoor>>>();
-
   router.add(doorApi.mine, async ({ caller, query: { limit, cursor } }) => {
     const { groups, isStaff } = doorRightsOf(caller);
-    const shape = `${groups.length} ${isStaff}`;
-    if (!queries.has(shape))
-      queries.set(
-        shape,
-        prepared((db, params) => doorsAdmitting(db, params, groups.length, isStaff)),
-      );
     const [afterKey = '', afterId = ''] = cursor ? readCursor(cursor, 2).map(String) : [];
-    const params = { ...groups, communityId: caller.communityId, afterKey, afterId, limit: limit + 1 };
-    const { rows } = await queries.get(shape)!(store.read, params);
+    const params = { communityId: caller.communityId, afterKey, afterId, limit: limit + 1 };
+    const { rows } = await (isStaff ? doorsOfStaff : doorsOfResident)(store.read, params, groups);
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     const now = clock.now();
     return {

@@ -1,9 +1,9 @@
 import { rightsOf, type DoorRights, type DoorRule } from '@smart-community/core/doors/access';
 import type { Door } from '@smart-community/core/doors/api';
 import { SIMULATED } from '@smart-community/core/doors/drivers';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Caller } from '../platform/caller';
-import { prepared } from '../platform/database/prepared';
+import { sql, type AliasedRawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Caller, Person } from '../platform/caller';
+import { preparedWithList } from '../platform/database/prepared';
 import type { Db, Row, Tables } from '../platform/database/store';
 
 export const isOccupied = sql<SqlBool>`exists (
@@ -60,16 +60,23 @@ type RuleRow = Pick<Row<'doors'>, 'id' | 'communityId' | 'gatewayId' | 'kind' | 
   groups: string | null;
 };
 
+/** A door's groups, one to a line. A lobby can have hundreds, so whoever asks about a few names them in `among`. */
+export function listedGroups(among?: string[]): AliasedRawBuilder<string | null, 'groups'> {
+  const filter = among ? sql`and "accessGroup" in (${sql.join(among)})` : sql``;
+  return sql<string | null>`(select string_agg("accessGroup", ${'\n'}) from "doorGroups"
+    where "doorId" = doors.id ${filter})`.as('groups');
+}
+
 /** Doors in service, with all that the access decision needs. */
-export function selectRules(db: Db): SelectQueryBuilder<Tables, 'doors' | 'communities', RuleRow> {
-  const groups = sql<
-    string | null
-  >`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`;
+export function selectRules(
+  db: Db,
+  among?: string[],
+): SelectQueryBuilder<Tables, 'doors' | 'communities', RuleRow> {
   return db
     .selectFrom('doors')
     .innerJoin('communities', 'communities.id', 'doors.communityId')
     .select(['doors.id', 'communityId', 'gatewayId', 'kind', 'hours', 'isWayHome', 'timezone'])
-    .select([isOccupied.as('occupied'), groups.as('groups')])
+    .select([isOccupied.as('occupied'), listedGroups(among)])
     .where('retiredAt', 'is', null);
 }
 
@@ -84,12 +91,29 @@ export function ruleOf({ kind, groups, occupied, hours, isWayHome, timezone }: R
   };
 }
 
-const doorById = prepared((db, { id }: { id: string }) => selectRules(db).where('doors.id', '=', id));
+function toDoorToOpen(door: RuleRow | undefined): DoorToOpen | null {
+  if (!door) return null;
+  return Object.assign(ruleOf(door), {
+    id: door.id,
+    communityId: door.communityId,
+    gatewayId: door.gatewayId!,
+  });
+}
 
 /** The door may be of any community. */
 export async function findDoorToOpen(db: Db, id: string): Promise<DoorToOpen | null> {
-  const [door] = (await doorById(db, { id })).rows;
-  return door
-    ? Object.assign(ruleOf(door), { id, communityId: door.communityId, gatewayId: door.gatewayId! })
-    : null;
+  return toDoorToOpen(await selectRules(db).where('doors.id', '=', id).executeTakeFirst());
+}
+
+const doorAmongGroups = preparedWithList((db, { id }: { id: string }, groups) =>
+  selectRules(db, groups).where('doors.id', '=', id),
+);
+
+/** `findDoorToOpen`, with only the groups that could matter to this person in any of their communities. */
+export async function findDoorFor(db: Db, id: string, { memberships }: Person): Promise<DoorToOpen | null> {
+  const { groups } = rightsOf(
+    memberships.flatMap(({ home }) => home ?? []),
+    true,
+  );
+  return toDoorToOpen((await doorAmongGroups(db, { id }, groups)).rows[0]);
 }

@@ -16,7 +16,7 @@ import { prepared } from '../platform/database/prepared';
 import { flag, type Db, type Row } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
-import { doorRightsOf, findDoorToOpen, type DoorToOpen } from './queries';
+import { doorRightsOf, findDoorFor, type DoorToOpen } from './queries';
 
 const UNLOCKS_PER_PERSON: RateLimit = { max: 60, per: MINUTE };
 const UNLOCKS_PER_DOOR: RateLimit = { max: 600, per: MINUTE };
@@ -75,7 +75,7 @@ export async function unlockDoor(server: Server, caller: Caller, door: DoorToOpe
     at: now,
     pendingUntil: refusal ? 0 : deadline!,
   };
-  const { numAffectedRows } = await store.write(tx => storeAttempt(tx, event));
+  const { numAffectedRows } = await store.writeOne(db => storeAttempt(db, event));
 
   const reason = !numAffectedRows
     ? await outcomeOfRepeat(server, event)
@@ -119,7 +119,7 @@ async function knowsCommunity(
 
 export function addUnlockRoute(server: Server): void {
   server.router.add(doorApi.unlock, async ({ caller, params, body }) => {
-    const door = await findDoorToOpen(server.store.read, params.id);
+    const door = await findDoorFor(server.store.read, params.id, caller);
     if (!door || !(await knowsCommunity(server.store.read, caller, door.communityId)))
       throw problems.notFound();
     await unlockDoor(server, callerIn(caller, door.communityId), door, body);

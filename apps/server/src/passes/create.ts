@@ -10,11 +10,11 @@ import {
   type PassInput,
 } from '@smart-community/core/passes/api';
 import { HOUR } from '@smart-community/core/time';
-import { sql } from 'kysely';
 import { randomBytes, randomInt } from 'node:crypto';
 import { v7 as newId } from 'uuid';
+import { listedGroups } from '../doors/queries';
 import type { Caller, Home } from '../platform/caller';
-import { prepared } from '../platform/database/prepared';
+import { prepared, preparedWithList } from '../platform/database/prepared';
 import { flag, type Db, type Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
@@ -25,18 +25,15 @@ const PASSES_PER_PERSON: RateLimit = { max: 60, per: HOUR };
 
 type DoorWithGroups = PassDoor & { groups: string[] };
 
-const doorWithGroups = prepared((db, { id, communityId }: { id: string; communityId: string }) =>
-  db
-    .selectFrom('doors')
-    .innerJoin('gateways', 'gateways.id', 'doors.gatewayId')
-    .select(['doors.id', 'doors.name', 'onlineUntil'])
-    .select(
-      sql<
-        string | null
-      >`(select string_agg("accessGroup", ${'\n'}) from "doorGroups" where "doorId" = doors.id)`.as('groups'),
-    )
-    .where('doors.id', '=', id)
-    .where('doors.communityId', '=', communityId),
+const doorWithGroups = preparedWithList(
+  (db, { id, communityId }: { id: string; communityId: string }, groups) =>
+    db
+      .selectFrom('doors')
+      .innerJoin('gateways', 'gateways.id', 'doors.gatewayId')
+      .select(['doors.id', 'doors.name', 'onlineUntil'])
+      .select(listedGroups(groups))
+      .where('doors.id', '=', id)
+      .where('doors.communityId', '=', communityId),
 );
 
 // Waits for a move-out under way, and makes one that starts now wait and then find the new pass.
@@ -79,8 +76,8 @@ const insertPass = prepared((db, pass: PassRow) => {
 
 const newPin = (): string => pinOf(randomInt(10 ** PIN_LENGTH));
 
-async function getDoor(db: Db, communityId: string, id: string): Promise<DoorWithGroups> {
-  const [door] = (await doorWithGroups(db, { id, communityId })).rows;
+async function getDoor(db: Db, { communityId, homes }: Caller, id: string): Promise<DoorWithGroups> {
+  const [door] = (await doorWithGroups(db, { id, communityId }, rightsOf(homes, true).groups)).rows;
   if (!door) throw problems.notFound();
   return { ...door, groups: door.groups?.split('\n') ?? [] };
 }
@@ -137,7 +134,7 @@ export function addCreateRoute(server: Server): void {
   const { router, store, clock, limiter } = server;
   router.add(passApi.create, async ({ caller, body }) => {
     limiter.spend(PASSES_PER_PERSON, caller.userId);
-    const doors = await Promise.all(body.doorIds.map(id => getDoor(store.read, caller.communityId, id)));
+    const doors = await Promise.all(body.doorIds.map(id => getDoor(store.read, caller, id)));
     const home = homeForVisit(caller, doors);
     const pass = newPass(caller, home, body, clock.now());
     const stored = await store.write(tx => storePass(server, tx, home, pass));

@@ -1,6 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './prepared';
 import { runEffects, type Store, type StoreHost, type Tables } from './store';
 
 export type PostgresStore = Store & { socketAdapter(): ReturnType<typeof createAdapter> };
@@ -20,6 +21,19 @@ function lendingTo(pool: pg.Pool, lent: Set<pg.PoolClient>): pg.Pool {
   return { connect, query: pool.query.bind(pool) } as pg.Pool;
 }
 
+/** Planning costs more than running the queries that every request makes, so each connection plans those once. */
+function keepingPlans(pool: pg.Pool): PostgresPool {
+  async function connect(): Promise<object> {
+    const client = await pool.connect();
+    return {
+      query: (text: string, values: unknown[]) =>
+        client.query({ text, values, name: statementNames.get(text) }),
+      release: () => client.release(),
+    };
+  }
+  return { connect, end: () => pool.end() } as PostgresPool;
+}
+
 export function openPostgres(connectionString: string, host: StoreHost): PostgresStore {
   // Times, counts and sums fit a double, and SQLite returns them as numbers too.
   const types = new pg.TypeOverrides();
@@ -31,7 +45,7 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
   pool.on('connect', client => client.on('error', () => {}));
   const lent = new Set<pg.PoolClient>();
   pool.on('release', (_error, client) => lent.delete(client));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: keepingPlans(pool) }) });
   return {
     engine: 'postgres',
     socketAdapter: () => createAdapter(lendingTo(pool, lent), { errorHandler: host.onError }),
@@ -46,6 +60,7 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
       runEffects(effects, host);
       return result;
     },
+    writeOne: statement => statement(db),
     close() {
       // An adapter that was closed before it began to listen still holds its connection.
       for (const client of lent) client.removeAllListeners('end').release(true);

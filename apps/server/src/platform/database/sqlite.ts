@@ -110,6 +110,7 @@ export function openSqlite(file: string, host: StoreHost): Store {
     read: kyselyOver(readingFromEither(writer, reader)),
     schema: kyselyOver(onWriter),
     write: work => committer.write(work),
+    writeOne: statement => committer.write(statement),
     async close() {
       await committer.draining;
       clearTimeout(committer.lull);

@@ -27,6 +27,8 @@ export interface Store {
    * for it, so `work` only queries `tx`: no network, no long computation, no nested write.
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** `write` for a single statement, which needs no transaction around it. */
+  writeOne<Result>(statement: (db: Db) => Promise<Result>): Promise<Result>;
   /** The handle that migrations use, before anything else runs. */
   schema: Db;
   close(): Promise<void>;

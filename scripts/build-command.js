@@ -9,7 +9,10 @@ for (const name of existsSync('dist') ? readdirSync('dist') : []) {
 }
 
 const { metafile } = await build({
-  entryPoints: { cli: 'cli/main.ts' },
+  entryPoints: {
+    cli: 'cli/main.ts',
+    'checkpoint-thread': 'apps/server/src/platform/database/checkpoint-thread.js',
+  },
   outdir: 'dist',
   bundle: true,
   // A start then parses only what it needs.

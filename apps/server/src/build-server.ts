@@ -84,6 +84,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   const hooks = new Hooks();
   const stops: (() => Promise<void> | void)[] = [];
 
+  let publicUrl = settings.PUBLIC_URL;
   const localUrl = (): string => {
     const { port } = http.server.address() as AddressInfo;
     const isEverywhere = ['0.0.0.0', '::'].includes(settings.HOST);
@@ -117,7 +118,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
       authenticate: token => authenticate(store.read, token, clock.now()),
       checkContracts: options.checkContracts ?? false,
     }),
-    publicUrl: () => settings.PUBLIC_URL ?? localUrl(),
+    publicUrl: () => (publicUrl ??= localUrl()),
     async listen() {
       await http.listen({ port: settings.PORT, host: settings.HOST, listenTextResolver: () => 'Listening' });
       for (const feature of features) stops.push((await feature.start?.(server)) ?? (() => {}));

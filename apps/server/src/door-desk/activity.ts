@@ -28,15 +28,17 @@ export function addEntriesByHourRoute(server: Server): void {
 }
 
 /** Staff hear of openings every few seconds, which keeps the news off the unlock's own path. */
-export function announceOpenings({ hooks, sweeps, io }: Server): void {
+export function announceOpenings({ cluster, sweeps, io }: Server): void {
   const busy = new Set<string>();
   const paths = [doorApi.events, deskApi.entriesByHour, deskApi.board].map(({ path }) => path);
-  hooks.on('doorOpened', (tx, { communityId, staffMaySee }) => {
+  cluster.on('attemptsSettled', events => {
     // Even the moment of a refresh would give a household's use of its home away.
-    if (staffMaySee) tx.afterCommit(() => busy.add(communityId));
+    for (const { communityId, reason, staffMaySee } of events)
+      if (staffMaySee && reason === 'opened') busy.add(communityId);
   });
   sweeps.add('news of openings', 2 * SECOND, async () => {
-    for (const communityId of busy) io.to(rooms.staff(communityId, 'doors.watch')).emit('stale', { paths });
+    for (const communityId of busy)
+      io.local.to(rooms.staff(communityId, 'doors.watch')).emit('stale', { paths });
     busy.clear();
   });
 }

@@ -4,73 +4,70 @@ import {
   type AttemptReport,
   type OpenCommand,
 } from '@smart-community/core/gateways/protocol';
-import { MINUTE } from '@smart-community/core/time';
 import type { GatewayLink } from '../gateways/hub';
 import { storeLocalEntry } from './local-entries';
-import { prepared } from '../platform/database/prepared';
-import type { Row, Tx } from '../platform/database/store';
+import { preparedWrite } from '../platform/database/prepared';
+import type { Row } from '../platform/database/store';
 import type { Server } from '../platform/server';
-
-const NEWS_LIFETIME = MINUTE;
 
 type EventRow = Row<'accessEvents'>;
 
 declare module '../platform/cluster' {
   interface ClusterMessages {
-    attemptsSettled: { id: string; reason: AccessReason }[];
+    attemptsSettled: SettledEvent[];
   }
 }
 
-declare module '../platform/hooks' {
-  interface HookPayloads {
-    /** A controller acknowledged an opening. Runs once for each event. */
-    doorOpened: EventRow & { /** It happened during an outage, so it is no longer news. */ isLate: boolean };
-  }
-}
+/** An event that a gateway's report has just changed. */
+export type SettledEvent = Pick<EventRow, 'id' | 'communityId' | 'reason' | 'staffMaySee'>;
 
 // A late acknowledgement corrects a failure, and nothing undoes an opening or a refusal.
-const settleEvent = prepared((db, report: AttemptReport & Pick<EventRow, 'result'> & { gatewayId: string }) =>
-  db
-    .updateTable('accessEvents')
-    .set({ result: report.result, reason: report.reason, pendingUntil: 0 })
-    .where('id', '=', report.attemptId)
-    .where('result', '=', 'fail')
-    .where(
-      'doorId',
-      '=',
-      db
-        .selectFrom('doors')
-        .select('id')
-        .where('id', '=', report.doorId)
-        .where('gatewayId', '=', report.gatewayId),
-    )
-    .returningAll(),
+const settleEvent = preparedWrite(
+  (db, report: Pick<EventRow, 'id' | 'doorId' | 'result' | 'reason'> & { gatewayId: string }) =>
+    db
+      .updateTable('accessEvents')
+      .set({ result: report.result, reason: report.reason, pendingUntil: 0 })
+      .where('id', '=', report.id)
+      .where('result', '=', 'fail')
+      .where(
+        'doorId',
+        '=',
+        db
+          .selectFrom('doors')
+          .select('id')
+          .where('id', '=', report.doorId)
+          .where('gatewayId', '=', report.gatewayId),
+      )
+      .returning(['id', 'communityId', 'reason', 'staffMaySee']),
 );
 
 /** Carries commands to gateways, and their reports back to whoever waits, on any server process. */
 export class Attempts {
   private readonly waiters = new Map<string, Set<(reason: AccessReason) => void>>();
+  private readonly outgoing = new Map<string, OpenCommand[]>();
   /** Commands whose gateway was not here, by gateway. Each is dropped at its deadline. */
   private readonly undelivered = new Map<string, Set<OpenCommand>>();
 
   constructor(private readonly server: Pick<Server, 'gateways' | 'cluster' | 'store' | 'clock' | 'hooks'>) {
-    const { gateways, cluster, store } = server;
+    const { gateways, cluster } = server;
     gateways.answer('attempts:report', attemptReportsSchema, async (link, reports) => {
-      await store.write(tx => this.record(tx, link, reports));
+      const events = await Promise.all(reports.map(report => this.record(link, report)));
+      const settled = events.filter(event => event !== undefined);
+      if (settled.length > 0) cluster.publish('attemptsSettled', settled);
       return null;
     });
     cluster.on('attemptsSettled', settled => {
       for (const { id, reason } of settled) for (const wake of this.waiters.get(id) ?? []) wake(reason);
     });
-    cluster.on('gatewayReady', ({ gatewayId }) => {
-      for (const command of this.undelivered.get(gatewayId) ?? []) this.deliver(gatewayId, command);
-    });
+    cluster.on('gatewayReady', ({ gatewayId }) =>
+      this.deliver(gatewayId, [...(this.undelivered.get(gatewayId) ?? [])]),
+    );
   }
 
   /** Sends a stored attempt's command, and resolves with how it ended by its deadline. */
   async command(gatewayId: string, command: OpenCommand): Promise<AccessReason> {
     const outcome = this.outcomeOf(command.attemptId, command.deadline);
-    this.deliver(gatewayId, command);
+    this.enqueue(gatewayId, command);
     const reason = await outcome;
     this.undelivered.get(gatewayId)?.delete(command);
     return reason;
@@ -84,15 +81,26 @@ export class Attempts {
     return stored.pendingUntil === 0 ? stored.reason : outcome;
   }
 
-  private deliver(gatewayId: string, command: OpenCommand): void {
-    if (this.server.clock.now() >= command.deadline) return;
-    if (this.server.gateways.send(gatewayId, 'door:open', command))
-      this.undelivered.get(gatewayId)?.delete(command);
-    else
-      this.undelivered.set(
-        gatewayId,
-        (this.undelivered.get(gatewayId) ?? new Set<OpenCommand>()).add(command),
-      );
+  /** Commands that shared a commit share a message. */
+  private enqueue(gatewayId: string, command: OpenCommand): void {
+    if (!this.outgoing.has(gatewayId)) {
+      const commands: OpenCommand[] = [];
+      this.outgoing.set(gatewayId, commands);
+      process.nextTick(() => {
+        this.outgoing.delete(gatewayId);
+        this.deliver(gatewayId, commands);
+      });
+    }
+    this.outgoing.get(gatewayId)!.push(command);
+  }
+
+  private deliver(gatewayId: string, commands: OpenCommand[]): void {
+    const inTime = commands.filter(({ deadline }) => this.server.clock.now() < deadline);
+    if (inTime.length === 0) return;
+    const hasLeft = this.server.gateways.send(gatewayId, 'doors:open', inTime);
+    const waiting = this.undelivered.get(gatewayId) ?? new Set<OpenCommand>();
+    this.undelivered.set(gatewayId, waiting);
+    for (const command of inTime) waiting[hasLeft ? 'delete' : 'add'](command);
   }
 
   private outcomeOf(id: string, deadline: number): Promise<AccessReason> {
@@ -123,27 +131,11 @@ export class Attempts {
       .executeTakeFirstOrThrow();
   }
 
-  private async record(tx: Tx, link: GatewayLink, reports: AttemptReport[]): Promise<void> {
-    const settled: { id: string; reason: AccessReason }[] = [];
-    for (const report of reports) {
-      const event = report.entry
-        ? await storeLocalEntry(tx, link, report, report.entry)
-        : (
-            await settleEvent(tx, {
-              ...report,
-              gatewayId: link.gatewayId,
-              result: outcomes[report.reason].result,
-            })
-          ).rows[0];
-      if (!event) continue;
-      settled.push({ id: event.id, reason: event.reason });
-      if (event.result === 'ok')
-        await this.server.hooks.run(
-          'doorOpened',
-          tx,
-          Object.assign(event, { isLate: tx.now - event.at > NEWS_LIFETIME }),
-        );
-    }
-    if (settled.length > 0) tx.afterCommit(() => this.server.cluster.publish('attemptsSettled', settled));
+  private async record(link: GatewayLink, report: AttemptReport): Promise<SettledEvent | undefined> {
+    const { store, hooks } = this.server;
+    const { attemptId: id, doorId, reason, entry } = report;
+    if (entry) return store.write(tx => storeLocalEntry(hooks, tx, link, report, entry));
+    const { result } = outcomes[reason];
+    return (await settleEvent(store, { id, doorId, reason, result, gatewayId: link.gatewayId })).rows[0];
   }
 }

@@ -2,12 +2,21 @@ import { outcomes } from '@smart-community/core/doors/outcomes';
 import type { AttemptReport, LocalEntry } from '@smart-community/core/gateways/protocol';
 import type { GatewayLink } from '../gateways/hub';
 import { flag, type Row, type Tx } from '../platform/database/store';
+import type { Hooks } from '../platform/hooks';
+
+declare module '../platform/hooks' {
+  interface HookPayloads {
+    /** A pass opened a door. Runs once for each event. */
+    passUsed: { passId: string; doorId: string; at: number };
+  }
+}
 
 /**
  * Stores what a gateway decided by itself, at its real time. A second upload changes nothing, and an
  * opening by Bluetooth corrects the same tap's failure by network. Answers the row if it changed.
  */
 export async function storeLocalEntry(
+  hooks: Hooks,
   tx: Tx,
   { gatewayId, communityId }: GatewayLink,
   { attemptId: id, doorId, reason }: AttemptReport,
@@ -46,7 +55,7 @@ export async function storeLocalEntry(
       .executeTakeFirst());
   const who = { userId: member ? member.userId : null, passId: pass ? pass.id : null };
   const outcome = { reason, result: outcomes[reason].result, method: entry.method, pendingUntil: 0 };
-  return tx
+  const event = await tx
     .insertInto('accessEvents')
     .values({
       id,
@@ -66,4 +75,7 @@ export async function storeLocalEntry(
     )
     .returningAll()
     .executeTakeFirst();
+  if (event?.passId && event.result === 'ok')
+    await hooks.run('passUsed', tx, { passId: event.passId, doorId, at: event.at });
+  return event;
 }

@@ -12,7 +12,7 @@ import { idOfRequest } from '@smart-community/core/ids';
 import { MINUTE, toIso } from '@smart-community/core/time';
 import { randomUUID } from 'node:crypto';
 import { callerIn, type Caller, type Person } from '../platform/caller';
-import { prepared } from '../platform/database/prepared';
+import { preparedWrite } from '../platform/database/prepared';
 import { flag, type Db, type Row } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
@@ -24,7 +24,7 @@ const UNLOCKS_PER_DOOR: RateLimit = { max: 600, per: MINUTE };
 type EventRow = Row<'accessEvents'>;
 
 // Only a tap that was turned back for its clock may be tried again under the same id.
-const storeAttempt = prepared((db, event: EventRow) => {
+const storeAttempt = preparedWrite((db, event: EventRow) => {
   const { id, communityId, doorId, userId, passId, method, result, reason, staffMaySee, at, pendingUntil } =
     event;
   const outcome = { result, reason, at, pendingUntil };
@@ -75,7 +75,7 @@ export async function unlockDoor(server: Server, caller: Caller, door: DoorToOpe
     at: now,
     pendingUntil: refusal ? 0 : deadline!,
   };
-  const { numAffectedRows } = await store.writeOne(db => storeAttempt(db, event));
+  const { numAffectedRows } = await storeAttempt(store, event);
 
   const reason = !numAffectedRows
     ? await outcomeOfRepeat(server, event)

@@ -15,7 +15,7 @@ import { v7 as newId } from 'uuid';
 import { listedGroups } from '../doors/queries';
 import type { Caller, Home } from '../platform/caller';
 import { prepared, preparedWithList } from '../platform/database/prepared';
-import { flag, type Db, type Tx } from '../platform/database/store';
+import { flag, takeTurn, type Db, type Tx } from '../platform/database/store';
 import type { RateLimit } from '../platform/rate-limits';
 import type { Server } from '../platform/server';
 import { announcePass, doorsOf, hasStatus, presentPass, type PassDoor, type PassRow } from './queries';
@@ -46,14 +46,6 @@ const holdMembership = prepared((db, { membershipId }: Home) =>
     .where('livesHere', '=', 1),
 );
 
-// `takeTurn`, built once.
-const takeHostsTurn = prepared((db, { hostId }: PassRow) =>
-  db
-    .updateTable('users')
-    .set(({ ref }) => ({ createdAt: ref('createdAt') }))
-    .where('id', '=', hostId),
-);
-
 const passById = prepared((db, { id }: { id: string }) =>
   db.selectFrom('passes').selectAll().where('id', '=', id),
 );
@@ -79,7 +71,7 @@ const newPin = (): string => pinOf(randomInt(10 ** PIN_LENGTH));
 async function getDoor(db: Db, { communityId, homes }: Caller, id: string): Promise<DoorWithGroups> {
   const [door] = (await doorWithGroups(db, { id, communityId }, rightsOf(homes, true).groups)).rows;
   if (!door) throw problems.notFound();
-  return { ...door, groups: door.groups?.split('\n') ?? [] };
+  return { id, name: door.name, onlineUntil: door.onlineUntil, groups: door.groups?.split('\n') ?? [] };
 }
 
 /** The home that the visit belongs to. A staff title lends a visitor nothing. */
@@ -121,7 +113,7 @@ function newPass({ userId, communityId }: Caller, home: Home, input: PassInput, 
 /** Answers `pass`, or the one that an earlier try of the same request stored. */
 async function storePass(server: Server, tx: Tx, home: Home, pass: PassRow): Promise<PassRow> {
   if (!(await holdMembership(tx, home)).numAffectedRows) throw passProblems.notLivingHere();
-  await takeHostsTurn(tx, pass);
+  await takeTurn(tx, 'users', pass.hostId);
   const [earlier] = (await passById(tx, pass)).rows;
   if (earlier) return earlier;
   if ((await activePasses(tx, pass)).rows.length >= MAX_ACTIVE_PASSES) throw passProblems.tooMany();

@@ -1,8 +1,12 @@
 import { phrase } from '@smart-community/core/phrase';
+import { MINUTE } from '@smart-community/core/time';
 import { notify } from '../inbox/notify';
 import type { Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import { announcePass, type PassRow } from './queries';
+
+/** An arrival that a gateway reports after an outage is no longer news. */
+const NEWS_LIFETIME = MINUTE;
 
 /** Revokes the matching passes that have not yet expired. */
 export async function revokePasses(
@@ -53,9 +57,8 @@ export function followHostsAndVisitors(server: Server): void {
       await revokePasses(server, tx, { hostId: userId, unitId });
   });
 
-  server.hooks.on('doorOpened', async (tx, { passId, doorId, at, isLate }) => {
-    if (!passId) return;
+  server.hooks.on('passUsed', async (tx, { passId, doorId, at }) => {
     const arrived = await noteUse(server, tx, passId, at);
-    if (arrived && !isLate) await tellHost(server, tx, arrived, doorId);
+    if (arrived && tx.now - at <= NEWS_LIFETIME) await tellHost(server, tx, arrived, doorId);
   });
 }

@@ -17,7 +17,12 @@ export interface PassDoor {
 }
 
 export const doorIdsOf = (row: PassRow): string[] => JSON.parse(row.doorIds) as string[];
-export const lifeOf = (row: PassRow): PassLife => ({ ...row, allowsReentry: row.allowsReentry === 1 });
+export const lifeOf = ({ validTo, allowsReentry, firstUsedAt, revokedAt }: PassRow): PassLife => ({
+  validTo,
+  allowsReentry: allowsReentry === 1,
+  firstUsedAt,
+  revokedAt,
+});
 
 /** `statusOf` in SQL. */
 export function hasStatus(status: PassStatus, now: number): Expression<SqlBool> {

@@ -55,7 +55,12 @@ export async function readPeople(db: Db, communityId: string, userIds: string[])
 export function toRosterPass(pass: Row<'passes'>): RosterPass {
   const { id, hostId, unitId, validFrom, validTo, firstUsedAt } = pass;
   return {
-    ...{ id, hostId, unitId, validFrom, validTo, firstUsedAt },
+    id,
+    hostId,
+    unitId,
+    validFrom,
+    validTo,
+    firstUsedAt,
     codeHash: fingerprint(pass.code),
     pinHash: fingerprint(pass.pin),
     doorIds: JSON.parse(pass.doorIds) as string[],

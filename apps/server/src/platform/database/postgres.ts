@@ -56,11 +56,11 @@ export function openPostgres(connectionString: string, host: StoreHost): Postgre
       const afterCommit = (effect: () => void): void => void effects.push(effect);
       const result = await db
         .transaction()
-        .execute(tx => work(Object.assign(tx, { now: host.now(), afterCommit })));
+        .execute(tx => work(Object.assign(tx, { now: host.now(), runsAlone: false, afterCommit })));
       runEffects(effects, host);
       return result;
     },
-    writeOne: statement => statement(db),
+    writeOne: query => db.executeQuery(query),
     close() {
       // An adapter that was closed before it began to listen still holds its connection.
       for (const client of lent) client.removeAllListeners('end').release(true);

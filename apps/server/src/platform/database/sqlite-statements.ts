@@ -1,5 +1,12 @@
 import type Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  type CompiledQuery,
+  type QueryResult,
+  type SqliteStatement,
+} from 'kysely';
 import type { Db, Tables } from './store';
 
 const MAX_CACHED_STATEMENTS = 2000;
@@ -69,8 +76,19 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-/** Each SQLite handle's statements, for queries that need none of Kysely's layers. */
-export const statementsBehind = new WeakMap<object, Prepare>();
+const statementsBehind = new WeakMap<object, Prepare>();
+
+/** Runs a query that is already built. On SQLite it skips Kysely's layers. */
+export async function runCompiled<Selected>(
+  db: Db,
+  query: CompiledQuery<Selected>,
+): Promise<QueryResult<Selected>> {
+  const statement = statementsBehind.get(db)?.(query.sql);
+  if (!statement) return db.executeQuery(query);
+  return statement.reader
+    ? { rows: statement.all(query.parameters) as Selected[] }
+    : { rows: [], numAffectedRows: BigInt(statement.run(query.parameters).changes) };
+}
 
 /** A Kysely handle whose migrations are all or nothing. */
 export function kyselyOver(prepare: Prepare): Db {

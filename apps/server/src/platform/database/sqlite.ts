@@ -1,9 +1,7 @@
 import Database from 'better-sqlite3';
-import { kyselyOver, readingFromEither, statementsOf, type Prepare } from './sqlite-statements';
+import { Checkpoints } from './checkpoints';
+import { kyselyOver, readingFromEither, runCompiled, statementsOf, type Prepare } from './sqlite-statements';
 import { runEffects, type Store, type StoreHost, type Tx } from './store';
-
-/** A checkpoint stops the server for as long as it has pages to copy, so a lull is used for a small one. */
-const LULL = 500;
 
 interface QueuedWrite {
   work(tx: Tx): Promise<unknown>;
@@ -17,16 +15,16 @@ class GroupCommitter {
   private effects: (() => void)[] = [];
   private readonly tx: Tx;
   private readonly control: Record<'begin' | 'commit' | 'mark' | 'keep' | 'undo', Database.Statement>;
-  readonly lull = setTimeout(() => this.checkpoint(), LULL).unref();
   draining: Promise<void> | null = null;
 
   constructor(
     private readonly connection: Database.Database,
     prepare: Prepare,
+    private readonly checkpoints: Checkpoints | null,
     private readonly host: StoreHost,
   ) {
     const afterCommit = (effect: () => void): void => void this.effects.push(effect);
-    this.tx = Object.assign(kyselyOver(prepare), { now: 0, afterCommit });
+    this.tx = Object.assign(kyselyOver(prepare), { now: 0, runsAlone: true, afterCommit });
     this.control = {
       begin: connection.prepare('begin immediate'),
       commit: connection.prepare('commit'),
@@ -47,14 +45,9 @@ class GroupCommitter {
     while (this.queue.length > 0) {
       await new Promise(setImmediate);
       await this.commitTogether(this.queue.splice(0));
+      this.checkpoints?.takeSoon();
     }
     this.draining = null;
-    this.lull.refresh();
-  }
-
-  private checkpoint(): void {
-    if (this.connection.inTransaction) return;
-    runEffects([() => this.connection.pragma('wal_checkpoint(passive)')], this.host);
   }
 
   private async commitTogether(batch: QueuedWrite[]): Promise<void> {
@@ -100,20 +93,21 @@ export function openSqlite(file: string, host: StoreHost): Store {
   writer.pragma('foreign_keys = ON');
   // A second connection keeps reads from seeing, or waiting for, a commit in progress.
   const reader = writer.memory ? writer : new Database(file, { readonly: true });
-  // With no lull, fewer and larger checkpoints cost less: each copies a page once, however often it changed.
+  // The log only starts over once all of it is copied. When writes never pause, a commit copies the last of it.
   writer.pragma('wal_autocheckpoint = 8000');
   writer.pragma('temp_store = MEMORY');
   const onWriter = statementsOf(writer);
-  const committer = new GroupCommitter(writer, onWriter, host);
+  const checkpoints = writer.memory ? null : new Checkpoints(file, host);
+  const committer = new GroupCommitter(writer, onWriter, checkpoints, host);
   return {
     engine: 'sqlite',
     read: kyselyOver(readingFromEither(writer, reader)),
     schema: kyselyOver(onWriter),
     write: work => committer.write(work),
-    writeOne: statement => committer.write(statement),
+    writeOne: query => committer.write(tx => runCompiled(tx, query)),
     async close() {
       await committer.draining;
-      clearTimeout(committer.lull);
+      await checkpoints?.close();
       reader.close();
       writer.close();
     },

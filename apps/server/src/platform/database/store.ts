@@ -1,4 +1,4 @@
-import type { Kysely, Selectable } from 'kysely';
+import type { CompiledQuery, Kysely, QueryResult, Selectable } from 'kysely';
 
 /** Each feature adds its own tables to this interface, beside its migration. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -14,6 +14,8 @@ export type Db = Kysely<Tables>;
 export type Tx = Db & {
   /** The clock's time when this write began. */
   now: number;
+  /** True where no other write can run until this one ends, so that no row needs locking. */
+  runsAlone: boolean;
   /** Runs once the write is on disk, and not at all if it fails. Sockets and mail go here. */
   afterCommit(effect: () => void): void;
 };
@@ -28,7 +30,7 @@ export interface Store {
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** `write` for a single statement, which needs no transaction around it. */
-  writeOne<Result>(statement: (db: Db) => Promise<Result>): Promise<Result>;
+  writeOne<Returned>(query: CompiledQuery<Returned>): Promise<QueryResult<Returned>>;
   /** The handle that migrations use, before anything else runs. */
   schema: Db;
   close(): Promise<void>;
@@ -55,6 +57,7 @@ export function runEffects(effects: (() => void)[], host: StoreHost): void {
  * a check that no unique index can settle, such as a count or an overlap.
  */
 export async function takeTurn(tx: Tx, table: keyof Tables, id: string): Promise<void> {
+  if (tx.runsAlone) return;
   const anyTable = tx as unknown as Kysely<Record<string, { id: string; createdAt: number }>>;
   await anyTable
     .updateTable(table as string)

@@ -13,6 +13,9 @@ import type { Settings } from '../platform/settings';
 const USUAL_WEBRTC_PORT = 8189;
 const START_TIMEOUT = 20 * SECOND;
 
+/** The input ends however the server dies. A survivor would keep the video port, and viewers whom nobody can cut off. */
+const UNTIL_INPUT_ENDS = 'exec 3<&0; (read _ <&3; kill -9 $$) >/dev/null & exec "$0" "$1"';
+
 export interface MediaAddresses {
   /** Both may carry a user and password. */
   api: string;
@@ -48,16 +51,20 @@ export async function runMediaMtx(program: string, config: object, port: number)
   const file = join(folder, 'mediamtx.yml');
   const allOff = { rtsp: false, rtmp: false, hls: false, srt: false, webrtc: false };
   await writeFile(file, JSON.stringify({ logLevel: 'error', ...allOff, ...config }));
-  const child = spawn(program, [file], { cwd: folder, stdio: ['ignore', 'pipe', 'ignore'] });
+  // Windows ends a process's children by itself.
+  const [command, ...args] = [
+    ...(process.platform === 'win32' ? [] : ['/bin/sh', '-c', UNTIL_INPUT_ENDS]),
+    program,
+    file,
+  ];
+  const child = spawn(command!, args, { cwd: folder, stdio: ['pipe', 'pipe', 'ignore'] });
   const kill = (): boolean => child.kill('SIGKILL');
-  process.once('exit', kill);
   let said = '';
   child.stdout.on('data', (text: Buffer) => (said = (said + text.toString()).slice(-500)));
   child.on('error', ({ message }) => (said = message));
   let hasEnded = false;
   const ended = new Promise(resolve => child.once('close', resolve)).then(async () => {
     hasEnded = true;
-    process.off('exit', kill);
     await rm(folder, { recursive: true, force: true });
     return said.trim();
   });

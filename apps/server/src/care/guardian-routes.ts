@@ -22,10 +22,10 @@ import { membershipsOf, presentConsent, spokenForBy } from './circle';
 import { doorEventsOf } from './door-events';
 import { acceptLink, announceLink, endLink, watchWard, type LinkRow } from './links';
 
-/** Each request disturbs someone, and one by address shows whether that address lives here. */
+/** Each request disturbs someone. */
 const REQUESTS_PER_PERSON: RateLimit = { max: 20, per: DAY };
 
-type Listed = LinkRow & { guardianName: string; wardName: string; consentByName: string | null };
+type Listed = LinkRow & { guardianName: string; wardName: string | null; consentByName: string | null };
 type LinkQuery = SelectQueryBuilder<Tables, 'guardianLinks', Listed>;
 
 /** One caller's view of the links. */
@@ -44,7 +44,7 @@ async function viewOf(db: Db, caller: Caller, now: number): Promise<View> {
   const links = db
     .selectFrom('guardianLinks')
     .innerJoin('users as guardian', 'guardian.id', 'guardianId')
-    .innerJoin('users as ward', 'ward.id', 'wardId')
+    .leftJoin('users as ward', 'ward.id', 'wardId')
     .leftJoin('users as consenter', 'consenter.id', 'consentBy')
     .selectAll('guardianLinks')
     .select(['guardian.name as guardianName', 'ward.name as wardName', 'consenter.name as consentByName'])
@@ -53,27 +53,37 @@ async function viewOf(db: Db, caller: Caller, now: number): Promise<View> {
   const view: View = {
     links,
     get: id => links.where('guardianLinks.id', '=', id).executeTakeFirstOrThrow(problems.notFound),
-    speaksFor: ({ wardId }) => spokenFor.includes(wardId),
+    speaksFor: ({ wardId }) => spokenFor.some(id => id === wardId),
     async eventsOf({ guardianId, wardId, consentAt }, limit) {
       if (consentAt === null || ![guardianId, wardId].includes(userId)) return [];
       const since = Math.max(consentAt, now - days * DAY);
-      return doorEventsOf(db, { communityId, userId: wardId, since, now }, limit);
+      return doorEventsOf(db, { communityId, userId: wardId!, since, now }, limit);
     },
     async present(link) {
-      const { id, guardianId, guardianName, wardId, silenceHours } = link;
+      const { id, guardianId, guardianName, silenceHours } = link;
+      const askedAs = guardianId === userId ? link.askedAs : null;
       const [lastEvent = null] = await view.eventsOf(link, 1);
       return {
-        ...{ id, guardianId, guardianName, wardId, silenceHours, lastEvent },
+        ...{ id, guardianId, guardianName, silenceHours, lastEvent },
         ...presentConsent(link, view.speaksFor(link)),
-        wardName: (guardianId === userId && link.askedAs) || link.wardName,
+        wardId: askedAs ? null : link.wardId,
+        wardName: askedAs ?? link.wardName!,
       };
     },
   };
   return view;
 }
 
-async function findWard(db: Db, caller: Caller, wardId: string | null, to: string | null): Promise<string> {
-  const address = normalizeAddress(to ?? '') ?? '';
+/** Null for an address that is no member's. */
+async function findWard(
+  db: Db,
+  caller: Caller,
+  wardId: string | null,
+  to: string | null,
+): Promise<string | null> {
+  const address = normalizeAddress(to ?? '');
+  if (!wardId && !address)
+    throw problems.invalid('to', phrase('Enter a mobile number or an e-mail address', '请输入手机号或邮箱'));
   const byAddress = db
     .selectFrom('users')
     .select('id')
@@ -83,10 +93,13 @@ async function findWard(db: Db, caller: Caller, wardId: string | null, to: strin
     throw problems.invalid('to', phrase('You cannot watch over yourself', '不能守护自己'));
   if (id && (await membershipsOf(db, caller.communityId, id)).length > 0) return id;
   if (wardId) throw problems.notFound();
-  throw problems.invalid(
-    'to',
-    phrase('No member of this community signs in with that', '本小区没有使用该号码或邮箱的成员'),
-  );
+  return null;
+}
+
+/** A refusal may rest only on what the guardian can already see, or it would tell them who lives here. */
+function isVisiblyLinked(link: LinkRow, wardId: string | null, to: string | null): boolean {
+  if (link.askedAs === null) return link.wardId === wardId;
+  return to !== null && normalizeAddress(link.askedAs) === normalizeAddress(to);
 }
 
 export function addGuardianRoutes(server: Server): void {
@@ -117,14 +130,17 @@ export function addGuardianRoutes(server: Server): void {
       const view = await viewOf(tx, caller, tx.now);
       const own = await view.links.where('guardianId', '=', guardianId).execute();
       if (own.some(link => link.id === id)) return view.present(await view.get(id));
-      const wardId = await findWard(tx, caller, body.wardId, body.to);
-      if (own.some(link => link.wardId === wardId)) throw guardianProblems.exists();
+      const askedAs = body.wardId ? null : body.to;
+      const found = await findWard(tx, caller, body.wardId, askedAs);
+      if (own.some(link => isVisiblyLinked(link, found, askedAs) || (body.wardId && link.wardId === found)))
+        throw guardianProblems.exists();
+      // Someone already asked at their other address is not asked twice.
+      const wardId = own.some(link => link.wardId === found) ? null : found;
       if (own.length >= MAX_WARDS) throw guardianProblems.tooMany();
       const link = await tx
         .insertInto('guardianLinks')
         .values({
-          ...{ id, communityId, guardianId, wardId, silenceHours: body.silenceHours },
-          askedAs: body.wardId ? null : body.to,
+          ...{ id, communityId, guardianId, wardId, askedAs, silenceHours: body.silenceHours },
           createdAt: tx.now,
         })
         .returningAll()

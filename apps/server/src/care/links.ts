@@ -34,10 +34,10 @@ export async function announceLink(
   what: keyof typeof news | null,
   actorId: string,
 ): Promise<void> {
-  const sides = [guardianId, ...(await consentersOf(tx, communityId, wardId))];
+  const sides = [guardianId, ...(wardId ? await consentersOf(tx, communityId, wardId) : [])];
   const phones = sides.map(userId => rooms.user(communityId, userId));
   server.live.stale(tx, phones, guardianApi.list, subjectApi.list, subjectApi.relatives, alertApi.list);
-  if (!what) return;
+  if (!what || !wardId) return;
   const [guardian, ward] = [await getUser(tx, guardianId), await getUser(tx, wardId)];
   await notify(server, tx, {
     communityId,
@@ -52,7 +52,7 @@ export async function announceLink(
 export function watchWard(tx: Tx, { id, communityId, wardId, silenceHours }: LinkRow): Promise<void> {
   return setWatch(
     tx,
-    { communityId, type: 'no_access', linkId: id, subjectId: null, personId: wardId },
+    { communityId, type: 'no_access', linkId: id, subjectId: null, personId: wardId! },
     silenceHours,
   );
 }

@@ -22,7 +22,8 @@ declare module '../platform/database/store' {
     guardianLinks: CommunityRow &
       ConsentRow & {
         guardianId: string;
-        wardId: string;
+        /** Null when the address asked was no member's. Such a request waits like any other. */
+        wardId: string | null;
         silenceHours: number;
         /** The address that the guardian typed. It stands in for the ward's name until they accept. */
         askedAs: string | null;
@@ -96,7 +97,7 @@ function consentTable(db: AnyDb, name: string): CreateTableBuilder<string, strin
 export async function createCareTables(db: AnyDb): Promise<void> {
   await consentTable(db, 'guardianLinks')
     .addColumn('guardianId', 'text', refersTo('users'))
-    .addColumn('wardId', 'text', refersTo('users'))
+    .addColumn('wardId', 'text', mayReferTo('users'))
     .addColumn('silenceHours', 'integer', required)
     .addColumn('askedAs', 'text')
     .execute();

@@ -1,7 +1,7 @@
 import { doorAlarmNames, troubleAdvice } from '@smart-community/core/doors/health';
 import { healthReportsSchema, type HealthReport } from '@smart-community/core/doors/health-api';
+import { fixedMomentLabel } from '@smart-community/core/moments';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
-import { localTime } from '@smart-community/core/time';
 import type { GatewayLink } from '../gateways/hub';
 import { takeTurn, type Row, type Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
@@ -11,11 +11,8 @@ type HealthRow = Row<'doorHealth'>;
 
 function explain({ trouble, since }: HealthRow, timeZone: string): Phrase {
   if (trouble) return troubleAdvice[trouble];
-  const { date, time } = localTime(since, timeZone);
-  return phrase(
-    `It began at ${time} on ${date}. Please check the door.`,
-    `发生于 ${date} ${time}，请前往查看。`,
-  );
+  const when = fixedMomentLabel(since, timeZone);
+  return phrase(`It began on ${when.en}. Please check the door.`, `发生于${when.zh}，请前往查看。`);
 }
 
 async function applyReports(

@@ -1,7 +1,8 @@
 import { problems } from '@smart-community/core/api/problem';
 import { eventApi } from '@smart-community/core/events/api';
+import { fixedMomentLabel } from '@smart-community/core/moments';
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
-import { localTime, toIso } from '@smart-community/core/time';
+import { toIso } from '@smart-community/core/time';
 import { audit } from '../audit/record';
 import { timeZoneOf } from '../communities/queries';
 import { notify } from '../inbox/notify';
@@ -54,13 +55,13 @@ export function addOrganiserRoutes(server: Server): void {
         .execute();
       await audit(tx, caller, phrase(`Changed the event ${title}`, `修改了活动“${title}”`));
       if (startsAt > tx.now && (hasMoved || place !== before.place)) {
-        const { date, time } = localTime(startsAt, await timeZoneOf(tx, communityId));
+        const when = fixedMomentLabel(startsAt, await timeZoneOf(tx, communityId));
         await notify(server, tx, {
           communityId,
           userIds: before.signups,
           topic: 'office',
           title: phrase(`${title} has a new time or place`, `“${title}”的时间或地点有变`),
-          body: joinPhrases([`${date} ${time}`, place]),
+          body: joinPhrases([when, place]),
           link: { screen: 'Event', params: { id } },
         });
       }

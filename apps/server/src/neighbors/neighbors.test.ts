@@ -27,6 +27,7 @@ test('a post has text or up to nine of its author’s photos, and a retry makes 
   await expect(post(reader, { images: [images[0]] })).rejects.toMatchObject({ code: 'photo_missing' });
   const body = { text: '', images: images.slice(0, 9), requestId: 'once' };
   await Promise.all([post(author, body), post(author, body)]);
+  await expect(post(author, { images: [images[0]] })).rejects.toThrow('already in use');
   expect(await feed(reader)).toMatchObject([
     {
       userId: author.userId,

@@ -56,7 +56,13 @@ export function addApplicationRoutes(server: Server): void {
       server.limiter.spend(APPLICATIONS_PER_PERSON, userId);
       return store.write(async tx => {
         await getUnit(tx, communityId, unitId);
-        await attachPhotos(tx, { userId, communityId }, [proofId], { access: 'people.manage' });
+        await attachPhotos(
+          tx,
+          { userId, communityId },
+          [proofId],
+          { access: 'people.manage' },
+          { mayShare: true },
+        );
         await tx.updateTable('users').set({ name }).where('id', '=', userId).execute();
         // A new application answers an earlier rejection, which then no longer needs showing.
         await tx

@@ -11,12 +11,16 @@ export interface PhotoAudience {
   workerId?: string;
 }
 
-/** Shows the owner's uploads to an audience. One that already has another audience is refused. */
+/**
+ * Shows the owner's uploads to an audience. One in use is refused, since deleting either use would take
+ * it from the other. `mayShare` allows it for the same audience, where the caller's clean-up expects that.
+ */
 export async function attachPhotos(
   tx: Tx,
   owner: { userId: string; communityId: string },
   photoIds: string[],
   audience: PhotoAudience,
+  { mayShare = false }: { mayShare?: boolean } = {},
 ): Promise<void> {
   if (photoIds.length === 0) return;
   const attachment = { communityId: owner.communityId, audience: JSON.stringify(audience) };
@@ -25,7 +29,9 @@ export async function attachPhotos(
     .set(attachment)
     .where('id', 'in', photoIds)
     .where('userId', '=', owner.userId)
-    .where(where => where.or([where('communityId', 'is', null), where.and(attachment)]))
+    .where(where =>
+      where.or([where('communityId', 'is', null), ...(mayShare ? [where.and(attachment)] : [])]),
+    )
     .executeTakeFirst();
   if (Number(attached.numUpdatedRows) < new Set(photoIds).size) throw photoProblems.missing();
 }

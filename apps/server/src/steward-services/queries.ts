@@ -1,8 +1,9 @@
 import { problems } from '@smart-community/core/api/problem';
 import { unitLabel, type UnitAddress } from '@smart-community/core/people/units';
+import { fixedMomentLabel } from '@smart-community/core/moments';
 import { joinPhrases, type Phrase } from '@smart-community/core/phrase';
 import { serviceOrderApi, type ServiceOrder } from '@smart-community/core/steward-services/api';
-import { localTime, toIso } from '@smart-community/core/time';
+import { toIso } from '@smart-community/core/time';
 import type { SelectQueryBuilder } from 'kysely';
 import { timeZoneOf } from '../communities/queries';
 import { notify, notifyStaff } from '../inbox/notify';
@@ -36,10 +37,10 @@ export function presentOrder(order: OrderRow): ServiceOrder {
   };
 }
 
-/** "Cleaning · Building 3 · 1202 · 2027-01-31 09:00" */
+/** "Cleaning · Building 3 · 1202 · 31 Jan 2027 09:00" */
 export async function describeOrder(db: Db, order: OrderRow): Promise<Phrase> {
-  const { date, time } = localTime(order.slot, await timeZoneOf(db, order.communityId));
-  return joinPhrases([order.name, unitLabel(order), `${date} ${time}`]);
+  const when = fixedMomentLabel(order.slot, await timeZoneOf(db, order.communityId));
+  return joinPhrases([order.name, unitLabel(order), when]);
 }
 
 export function announceOrder({ live }: Server, tx: Tx, { communityId, userId }: OrderRow): void {

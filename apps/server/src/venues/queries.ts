@@ -1,6 +1,7 @@
 import { problems } from '@smart-community/core/api/problem';
-import { phrase } from '@smart-community/core/phrase';
-import { localTime, toIso } from '@smart-community/core/time';
+import { fixedMomentLabel } from '@smart-community/core/moments';
+import { joinPhrases, phrase } from '@smart-community/core/phrase';
+import { toIso } from '@smart-community/core/time';
 import { bookingApi, venueApi, type Booking, type Venue } from '@smart-community/core/venues/api';
 import { MAX_BOOKING_LENGTH, type Span } from '@smart-community/core/venues/slots';
 import type { SelectQueryBuilder } from 'kysely';
@@ -106,13 +107,13 @@ export async function cancelBooking(server: Server, tx: Tx, booking: BookingRow)
 export async function cancelForOffice(server: Server, tx: Tx, booking: BookingRow): Promise<void> {
   if (!(await cancelBooking(server, tx, booking))) return;
   const { communityId, userId, venueName, startsAt } = booking;
-  const { date, time } = localTime(startsAt, await timeZoneOf(tx, communityId));
+  const when = fixedMomentLabel(startsAt, await timeZoneOf(tx, communityId));
   await notify(server, tx, {
     communityId,
     userIds: [userId],
     topic: 'office',
     title: phrase('The office cancelled your booking', '物业已取消您的预约'),
-    body: phrase(`${venueName}, ${date} ${time}`, `${venueName}，${date} ${time}`),
+    body: joinPhrases([venueName, when]),
     link: { screen: 'Bookings' },
   });
 }

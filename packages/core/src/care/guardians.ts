@@ -33,8 +33,8 @@ const linkSchema = consentSchema.extend({
   id,
   guardianId: id,
   guardianName: z.string(),
-  wardId: id,
-  /** Until the ward accepts, a request made by address shows that address. */
+  /** Until the ward accepts, a request made by address shows its maker no id, and that address as the name. */
+  wardId: id.nullable(),
   wardName: z.string(),
   silenceHours: z.number(),
   /** Only what happened since the ward accepted, and only for the guardian and the ward. */

@@ -35,5 +35,10 @@ export const photoProblems = {
     'That file is not a whole JPEG, PNG or WebP photo of up to 110 megapixels',
     '文件不是完整的 JPEG、PNG 或 WebP 照片（不超过 1.1 亿像素）',
   ),
-  missing: problem(400, 'photo_missing', 'The photo was not found. Add it again', '未找到照片，请重新添加'),
+  missing: problem(
+    400,
+    'photo_missing',
+    'The photo was not found, or is already in use. Add it again',
+    '照片不存在或已被使用，请重新添加',
+  ),
 };

@@ -7,7 +7,7 @@ import type { Phrase } from '@smart-community/core/phrase';
 import { localTime } from '@smart-community/core/time';
 import { createContext, use } from 'react';
 import { serverNow } from '../../data/server-clock';
-import { dayLabel, momentLabel } from '../../domain/moments';
+import { dayLabel, momentLabel } from '@smart-community/core/moments';
 import type { Place } from '../../domain/place';
 import { deviceTimeZone } from '../../infrastructure/device';
 

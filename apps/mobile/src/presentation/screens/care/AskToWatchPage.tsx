@@ -53,7 +53,10 @@ export default function AskToWatchPage(): ReactElement {
             form={form}
             name="to"
             label={phrase('Their phone number or e-mail', '对方的手机号或邮箱')}
-            hint={phrase('They must be a member of this community.', '对方须是本小区的成员。')}
+            hint={phrase(
+              'The one that they sign in with here. A request to any other reaches nobody.',
+              '须是对方在本小区登录所用的号码或邮箱，否则对方收不到请求。',
+            )}
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}

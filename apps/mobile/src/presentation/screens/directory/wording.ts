@@ -3,7 +3,7 @@ import { numberLabel, type Category, type ServicePhone } from '@smart-community/
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import { addDays } from '@smart-community/core/time';
 import { dayNames, describeHours } from '@smart-community/core/weekly-hours';
-import { dayLabel } from '../../../domain/moments';
+import { dayLabel } from '@smart-community/core/moments';
 import type { IconName } from '../../components/Icon';
 
 export const directoryTitle = phrase('Service phones', '服务电话');

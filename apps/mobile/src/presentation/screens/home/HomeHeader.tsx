@@ -5,7 +5,7 @@ import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { MINUTE } from '@smart-community/core/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { greetingAt } from '../../../domain/moments';
+import { greetingAt } from '@smart-community/core/moments';
 import { IconButton } from '../../components/Buttons';
 import { Icon } from '../../components/Icon';
 import { column } from '../../components/Page';

@@ -1,23 +1,23 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { lazy, useEffect, type ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/cache';
 import { restoreSession, useSession } from '../data/session';
 import { useSettings } from '../data/settings';
 import { readLink } from '../domain/links';
-import { declareLanguage, watchLinks } from '../infrastructure/device';
+import { watchLinks } from '../infrastructure/device';
 import { GestureRoot } from '../infrastructure/gesture-root';
 import { CrashGuard } from './components/CrashGuard';
 import { FeedbackHost } from './components/FeedbackHost';
+import { onDemand } from './components/on-demand';
 import { features } from './features';
-import { usePalette } from './hooks/appearance';
 import { FeaturesContext } from './navigation/registry';
+import { AppearanceProvider } from './providers/AppearanceProvider';
 import { SignedInApp } from './providers/SignedInApp';
 import { useLink } from './stores/link';
 
-const SignInPage = lazy(() => import('./screens/sign-in/SignInPage'));
-const SetupPage = lazy(() => import('./screens/sign-in/SetupPage'));
+const SignInPage = onDemand(() => import('./screens/sign-in/SignInPage'));
+const SetupPage = onDemand(() => import('./screens/sign-in/SetupPage'));
 
 function CurrentPart(): ReactElement | null {
   const status = useSession(session => session.status);
@@ -30,9 +30,6 @@ function CurrentPart(): ReactElement | null {
 }
 
 export function CommunityApp(): ReactElement {
-  const { isDark, page } = usePalette();
-  const language = useSettings(settings => settings.language);
-  useEffect(() => declareLanguage(language), [language]);
   useEffect(() => {
     void restoreSession();
     return watchLinks(url => useLink.setState({ link: readLink(url) }));
@@ -42,13 +39,12 @@ export function CommunityApp(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <FeaturesContext value={features}>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <View style={{ flex: 1, backgroundColor: page }}>
+            <AppearanceProvider>
               <CrashGuard>
                 <CurrentPart />
               </CrashGuard>
               <FeedbackHost />
-            </View>
+            </AppearanceProvider>
           </FeaturesContext>
         </QueryClientProvider>
       </SafeAreaProvider>

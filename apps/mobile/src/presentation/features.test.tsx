@@ -10,6 +10,7 @@ import { queryClient } from '../data/cache';
 import { GestureRoot } from '../infrastructure/gesture-root';
 import { features } from './features';
 import { FeaturesContext } from './navigation/registry';
+import { AppearanceProvider } from './providers/AppearanceProvider';
 import { SignedInApp } from './providers/SignedInApp';
 import { useDoorsDrawn } from './stores/start';
 
@@ -88,6 +89,7 @@ function mount(name: string, params: object) {
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>,
+    { wrapper: AppearanceProvider },
   );
 }
 

@@ -1,8 +1,11 @@
 import { phrase } from '@smart-community/core/phrase';
-import { Component, Suspense, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { ActionButton } from './Buttons';
+import { WhileLoading } from './on-demand';
 import { Page } from './Page';
 import { Message, Spinner } from './States';
+
+const spinner = <Spinner />;
 
 interface CrashGuardProps {
   /** A broken part of a page is left out. A broken page says so. */
@@ -20,7 +23,7 @@ export class CrashGuard extends Component<CrashGuardProps, { hasCrashed: boolean
 
   override render(): ReactNode {
     if (!this.state.hasCrashed)
-      return <Suspense fallback={!this.props.isPart && <Spinner />}>{this.props.children}</Suspense>;
+      return <WhileLoading value={this.props.isPart ? null : spinner}>{this.props.children}</WhileLoading>;
     if (this.props.isPart) return null;
     return (
       <Page title={phrase('Smart Community', '智慧社区')}>

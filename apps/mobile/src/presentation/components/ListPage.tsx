@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { corner, raisedShadow, space } from '../constants/theme';
 import { usePalette, type Wording } from '../hooks/appearance';
@@ -29,6 +29,30 @@ export const noMatches: MessageProps = {
   hint: phrase('Try fewer or other words.', '请换个关键词试试。'),
 };
 
+interface CellProps<Item> extends Pick<ListPageProps<Item>, 'renderItem' | 'layout'> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+// In a browser, the list would otherwise draw every row again each time that it adds a few.
+const Cell = memo(function Cell({
+  item,
+  renderItem,
+  layout,
+  isFirst,
+  isLast,
+}: CellProps<unknown>): ReactElement {
+  const { card } = usePalette();
+  if (layout === 'cards') return <View style={styles.card}>{renderItem(item)}</View>;
+  return (
+    <View style={[{ backgroundColor: card }, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
+      {renderItem(item)}
+    </View>
+  );
+});
+
 /** A screen that is one long list, with its loading, empty, error and offline states. */
 export function ListPage<Item extends { id: string }>({
   list,
@@ -39,20 +63,8 @@ export function ListPage<Item extends { id: string }>({
   add,
   ...frame
 }: ListPageProps<Item>): ReactElement {
-  const { card, tones, onInk } = usePalette();
+  const { tones, onInk } = usePalette();
   const items = list.data ?? [];
-  const asRow = (item: Item, index: number): ReactElement => (
-    <View
-      style={[
-        { backgroundColor: card },
-        index === 0 && styles.first,
-        index === items.length - 1 && styles.last,
-      ]}
-    >
-      {index > 0 && <Divider />}
-      {renderItem(item)}
-    </View>
-  );
   return (
     <Frame {...frame} reply={list}>
       {/* Before the list, so that a keyboard or a screen reader need not pass every row to reach it. */}
@@ -65,9 +77,9 @@ export function ListPage<Item extends { id: string }>({
         {...scrollsByKeyboard}
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) =>
-          layout === 'rows' ? asRow(item, index) : <View style={styles.card}>{renderItem(item)}</View>
-        }
+        renderItem={({ item, index }) => (
+          <Cell {...{ item, renderItem, layout }} isFirst={index === 0} isLast={index === items.length - 1} />
+        )}
         ListHeaderComponent={children ? <View style={styles.controls}>{children}</View> : null}
         ListEmptyComponent={<Loaded reply={list}>{() => <Message {...empty} />}</Loaded>}
         ListFooterComponent={
@@ -77,6 +89,7 @@ export function ListPage<Item extends { id: string }>({
         }
         onEndReached={() => list.error || list.loadMore()}
         initialNumToRender={14}
+        windowSize={7}
         refreshControl={usePullToRefresh()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, add ? styles.clearOfButton : null]}

@@ -37,7 +37,7 @@ export interface Entry {
 
 export type ManageGroup = 'doors' | 'people' | 'services' | 'life' | 'devices' | 'community';
 
-/** All that one feature adds to the app. Give `lazy()` components, so that a cold start loads only Home. */
+/** All that one feature adds to the app. Give `onDemand()` components, so that a cold start loads only Home. */
 export interface AppFeature {
   screens?: {
     [Name in ScreenName]?: ComponentType<

@@ -1,6 +1,6 @@
 import type { Bill, PaymentMethod } from '@smart-community/core/bills/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -20,14 +20,14 @@ const forOffice = { access: 'bills.manage', group: 'services' } as const;
 
 export const bills: AppFeature = {
   screens: {
-    Bills: lazy(() => import('./BillsPage')),
-    Bill: lazy(() => import('./BillPage')),
-    OfficeBills: lazy(() => import('./manage/OfficeBillsPage')),
-    OfficeBill: lazy(() => import('./manage/OfficeBillPage')),
-    BillEditor: lazy(() => import('./manage/BillEditorPage')),
-    ImportBills: lazy(() => import('./manage/ImportBillsPage')),
-    PaymentMethods: lazy(() => import('./manage/PaymentMethodsPage')),
-    PaymentMethodEditor: lazy(() => import('./manage/PaymentMethodEditorPage')),
+    Bills: onDemand(() => import('./BillsPage')),
+    Bill: onDemand(() => import('./BillPage')),
+    OfficeBills: onDemand(() => import('./manage/OfficeBillsPage')),
+    OfficeBill: onDemand(() => import('./manage/OfficeBillPage')),
+    BillEditor: onDemand(() => import('./manage/BillEditorPage')),
+    ImportBills: onDemand(() => import('./manage/ImportBillsPage')),
+    PaymentMethods: onDemand(() => import('./manage/PaymentMethodsPage')),
+    PaymentMethodEditor: onDemand(() => import('./manage/PaymentMethodEditorPage')),
   },
   homeTiles: [
     {
@@ -56,5 +56,7 @@ export const bills: AppFeature = {
       order: 32,
     },
   ],
-  slots: { homeSection: { order: 10, access: 'resident', Component: lazy(() => import('./UnpaidTotal')) } },
+  slots: {
+    homeSection: { order: 10, access: 'resident', Component: onDemand(() => import('./UnpaidTotal')) },
+  },
 };

@@ -1,6 +1,6 @@
 import type { LendItem } from '@smart-community/core/borrowing/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,12 +16,12 @@ declare module '../../navigation/types' {
 
 export const borrowing: AppFeature = {
   screens: {
-    Borrowing: lazy(() => import('./BorrowingPage')),
-    LoanRequest: lazy(() => import('./LoanRequestPage')),
-    Loans: lazy(() => import('./LoansPage')),
-    LendingDesk: lazy(() => import('./LendingDeskPage')),
-    LendItems: lazy(() => import('./LendItemsPage')),
-    LendItemEditor: lazy(() => import('./LendItemEditorPage')),
+    Borrowing: onDemand(() => import('./BorrowingPage')),
+    LoanRequest: onDemand(() => import('./LoanRequestPage')),
+    Loans: onDemand(() => import('./LoansPage')),
+    LendingDesk: onDemand(() => import('./LendingDeskPage')),
+    LendItems: onDemand(() => import('./LendItemsPage')),
+    LendItemEditor: onDemand(() => import('./LendItemEditorPage')),
   },
   homeTiles: [
     {

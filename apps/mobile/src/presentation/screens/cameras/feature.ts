@@ -1,6 +1,6 @@
 import type { CameraSetup } from '@smart-community/core/cameras/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -14,10 +14,10 @@ declare module '../../navigation/types' {
 
 export const cameras: AppFeature = {
   screens: {
-    Surveillance: lazy(() => import('./SurveillancePage')),
-    Camera: lazy(() => import('./CameraPage')),
-    CameraRegistry: lazy(() => import('./CameraRegistryPage')),
-    CameraEditor: lazy(() => import('./CameraEditorPage')),
+    Surveillance: onDemand(() => import('./SurveillancePage')),
+    Camera: onDemand(() => import('./CameraPage')),
+    CameraRegistry: onDemand(() => import('./CameraRegistryPage')),
+    CameraEditor: onDemand(() => import('./CameraEditorPage')),
   },
   homeTiles: [
     {

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,12 +16,12 @@ declare module '../../navigation/types' {
 
 export const care: AppFeature = {
   screens: {
-    Guardianship: lazy(() => import('./GuardianshipPage')),
-    AskToWatch: lazy(() => import('./AskToWatchPage')),
-    GuardianLink: lazy(() => import('./GuardianLinkPage')),
-    SmartCare: lazy(() => import('./SmartCarePage')),
-    CareSubject: lazy(() => import('./CareSubjectPage')),
-    CareAlerts: lazy(() => import('./CareAlertsPage')),
+    Guardianship: onDemand(() => import('./GuardianshipPage')),
+    AskToWatch: onDemand(() => import('./AskToWatchPage')),
+    GuardianLink: onDemand(() => import('./GuardianLinkPage')),
+    SmartCare: onDemand(() => import('./SmartCarePage')),
+    CareSubject: onDemand(() => import('./CareSubjectPage')),
+    CareAlerts: onDemand(() => import('./CareAlertsPage')),
   },
   homeTiles: [
     {
@@ -51,7 +51,7 @@ export const care: AppFeature = {
     },
   ],
   slots: {
-    homeSection: { order: 3, access: 'member', Component: lazy(() => import('./OpenAlerts')) },
-    background: { order: 30, access: 'member', Component: lazy(() => import('./AlertListener')) },
+    homeSection: { order: 3, access: 'member', Component: onDemand(() => import('./OpenAlerts')) },
+    background: { order: 30, access: 'member', Component: onDemand(() => import('./AlertListener')) },
   },
 };

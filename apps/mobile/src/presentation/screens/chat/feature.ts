@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -7,4 +7,4 @@ declare module '../../navigation/types' {
   }
 }
 
-export const chat: AppFeature = { screens: { Chat: lazy(() => import('./ChatPage')) } };
+export const chat: AppFeature = { screens: { Chat: onDemand(() => import('./ChatPage')) } };

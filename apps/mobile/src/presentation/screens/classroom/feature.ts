@@ -1,6 +1,6 @@
 import type { Course } from '@smart-community/core/classroom/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,10 +16,10 @@ const entry = { screen: 'Classroom', label: phrase('Classroom', '在线课堂'),
 
 export const classroom: AppFeature = {
   screens: {
-    Classroom: lazy(() => import('./CoursesPage')),
-    Course: lazy(() => import('./CoursePage')),
-    Lesson: lazy(() => import('./LessonPage')),
-    CourseEditor: lazy(() => import('./CourseEditorPage')),
+    Classroom: onDemand(() => import('./CoursesPage')),
+    Course: onDemand(() => import('./CoursePage')),
+    Lesson: onDemand(() => import('./LessonPage')),
+    CourseEditor: onDemand(() => import('./CourseEditorPage')),
   },
   homeTiles: [{ ...entry, tone: 'caution', access: 'member', order: 44 }],
   manageRows: [{ ...entry, access: 'content.manage', order: 44, group: 'life' }],

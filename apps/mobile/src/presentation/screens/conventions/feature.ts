@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -17,10 +17,10 @@ const entry = { label: phrase('Conventions', '邻里公约'), icon: 'gavel' } as
 
 export const conventions: AppFeature = {
   screens: {
-    Conventions: lazy(() => import('./CurrentConventionPage')),
-    ConventionVersions: lazy(() => import('./VersionsPage')),
-    Convention: lazy(() => import('./ConventionPage')),
-    ConventionEditor: lazy(() => import('./ConventionEditorPage')),
+    Conventions: onDemand(() => import('./CurrentConventionPage')),
+    ConventionVersions: onDemand(() => import('./VersionsPage')),
+    Convention: onDemand(() => import('./ConventionPage')),
+    ConventionEditor: onDemand(() => import('./ConventionEditorPage')),
   },
   homeTiles: [{ ...entry, screen: 'Conventions', tone: 'neutral', access: 'member', order: 54 }],
   manageRows: [

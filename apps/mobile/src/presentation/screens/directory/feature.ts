@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import { CallAfterFailure, CallWhileWaiting, GuardPill, KeepDirectory } from './OnDuty';
 
@@ -16,12 +16,12 @@ declare module '../../navigation/types' {
 
 export const directory: AppFeature = {
   screens: {
-    Directory: lazy(() => import('./DirectoryPage')),
-    DirectoryManage: lazy(() => import('./manage/ManageDirectoryPage')),
-    DirectoryEditor: lazy(() => import('./manage/EntryEditorPage')),
-    DirectoryPreview: lazy(() => import('./manage/PreviewPage')),
-    DirectoryReview: lazy(() => import('./manage/ReviewPage')),
-    DirectoryImport: lazy(() => import('./manage/ImportPhonesPage')),
+    Directory: onDemand(() => import('./DirectoryPage')),
+    DirectoryManage: onDemand(() => import('./manage/ManageDirectoryPage')),
+    DirectoryEditor: onDemand(() => import('./manage/EntryEditorPage')),
+    DirectoryPreview: onDemand(() => import('./manage/PreviewPage')),
+    DirectoryReview: onDemand(() => import('./manage/ReviewPage')),
+    DirectoryImport: onDemand(() => import('./manage/ImportPhonesPage')),
   },
   homeTiles: [
     {

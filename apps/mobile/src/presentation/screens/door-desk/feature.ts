@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -14,11 +14,11 @@ declare module '../../navigation/types' {
 
 export const doorDesk: AppFeature = {
   screens: {
-    DoorBoard: lazy(() => import('./DoorBoardPage')),
-    AccessLog: lazy(() => import('./AccessLogPage')),
-    DoorOpeners: lazy(() => import('./DoorOpenersPage')),
-    AssistedEntry: lazy(() => import('./AssistedEntryPage')),
-    LogRetention: lazy(() => import('./LogRetentionPage')),
+    DoorBoard: onDemand(() => import('./DoorBoardPage')),
+    AccessLog: onDemand(() => import('./AccessLogPage')),
+    DoorOpeners: onDemand(() => import('./DoorOpenersPage')),
+    AssistedEntry: onDemand(() => import('./AssistedEntryPage')),
+    LogRetention: onDemand(() => import('./LogRetentionPage')),
   },
   manageRows: [
     {
@@ -46,5 +46,7 @@ export const doorDesk: AppFeature = {
       group: 'community',
     },
   ],
-  slots: { manageTop: { order: 50, access: 'doors.watch', Component: lazy(() => import('./DeskSummary')) } },
+  slots: {
+    manageTop: { order: 50, access: 'doors.watch', Component: onDemand(() => import('./DeskSummary')) },
+  },
 };

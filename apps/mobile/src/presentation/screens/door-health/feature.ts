@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -9,7 +9,7 @@ declare module '../../navigation/types' {
 }
 
 export const doorHealth: AppFeature = {
-  screens: { DoorAlarms: lazy(() => import('./DoorAlarmsPage')) },
+  screens: { DoorAlarms: onDemand(() => import('./DoorAlarmsPage')) },
   manageRows: [
     {
       screen: 'DoorAlarms',

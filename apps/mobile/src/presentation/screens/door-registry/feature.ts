@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import type { RegisteredDoor } from '@smart-community/core/doors/registry';
 
@@ -17,9 +17,9 @@ declare module '../../navigation/types' {
 
 export const doorRegistry: AppFeature = {
   screens: {
-    DoorRegistry: lazy(() => import('./DoorRegistryPage')),
-    DoorSetup: lazy(() => import('./DoorSetupPage')),
-    DoorEditor: lazy(() => import('./DoorEditorPage')),
+    DoorRegistry: onDemand(() => import('./DoorRegistryPage')),
+    DoorSetup: onDemand(() => import('./DoorSetupPage')),
+    DoorEditor: onDemand(() => import('./DoorEditorPage')),
   },
   manageRows: [
     {

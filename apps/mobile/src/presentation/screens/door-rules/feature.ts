@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -10,10 +10,10 @@ declare module '../../navigation/types' {
 
 export const doorRules: AppFeature = {
   screens: {
-    DoorHours: lazy(() => import('./DoorHoursPage')),
-    HoldOpen: lazy(() => import('./HoldOpenPage')),
+    DoorHours: onDemand(() => import('./DoorHoursPage')),
+    HoldOpen: onDemand(() => import('./HoldOpenPage')),
   },
   slots: {
-    doorSetup: { order: 30, access: 'doors.manage', Component: lazy(() => import('./RuleRows')) },
+    doorSetup: { order: 30, access: 'doors.manage', Component: onDemand(() => import('./RuleRows')) },
   },
 };

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import type { Door } from '@smart-community/core/doors/api';
 import { DoorGrid } from './DoorGrid';
@@ -17,8 +17,8 @@ declare module '../../navigation/types' {
 
 export const doors: AppFeature = {
   screens: {
-    DoorHistory: lazy(() => import('./DoorHistoryPage')),
-    ArrangeDoors: lazy(() => import('./ArrangeDoorsPage')),
+    DoorHistory: onDemand(() => import('./DoorHistoryPage')),
+    ArrangeDoors: onDemand(() => import('./ArrangeDoorsPage')),
   },
   profileRows: [
     {

@@ -1,6 +1,6 @@
 import type { RegisteredElevator } from '@smart-community/core/elevators/registry';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -13,9 +13,9 @@ declare module '../../navigation/types' {
 
 export const elevators: AppFeature = {
   screens: {
-    CallElevator: lazy(() => import('./CallElevatorPage')),
-    ElevatorRegistry: lazy(() => import('./ElevatorRegistryPage')),
-    ElevatorEditor: lazy(() => import('./ElevatorEditorPage')),
+    CallElevator: onDemand(() => import('./CallElevatorPage')),
+    ElevatorRegistry: onDemand(() => import('./ElevatorRegistryPage')),
+    ElevatorEditor: onDemand(() => import('./ElevatorEditorPage')),
   },
   manageRows: [
     {
@@ -28,6 +28,6 @@ export const elevators: AppFeature = {
     },
   ],
   slots: {
-    homeSection: { order: 2, access: 'member', Component: lazy(() => import('./CallElevatorButton')) },
+    homeSection: { order: 2, access: 'member', Component: onDemand(() => import('./CallElevatorButton')) },
   },
 };

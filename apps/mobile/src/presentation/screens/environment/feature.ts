@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -9,7 +9,7 @@ declare module '../../navigation/types' {
 }
 
 export const environment: AppFeature = {
-  screens: { Environment: lazy(() => import('./EnvironmentPage')) },
+  screens: { Environment: onDemand(() => import('./EnvironmentPage')) },
   homeTiles: [
     {
       screen: 'Environment',

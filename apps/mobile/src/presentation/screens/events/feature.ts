@@ -1,6 +1,6 @@
 import type { CommunityEvent } from '@smart-community/core/events/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,10 +16,10 @@ const entry = { screen: 'Events', label: phrase('Events', '社区活动'), icon:
 
 export const events: AppFeature = {
   screens: {
-    Events: lazy(() => import('./EventsPage')),
-    Event: lazy(() => import('./EventPage')),
-    EventEditor: lazy(() => import('./EventEditorPage')),
-    EventAttendees: lazy(() => import('./AttendeesPage')),
+    Events: onDemand(() => import('./EventsPage')),
+    Event: onDemand(() => import('./EventPage')),
+    EventEditor: onDemand(() => import('./EventEditorPage')),
+    EventAttendees: onDemand(() => import('./AttendeesPage')),
   },
   homeTiles: [{ ...entry, tone: 'caution', access: 'member', order: 40 }],
   manageRows: [{ ...entry, access: 'content.manage', order: 20, group: 'life' }],

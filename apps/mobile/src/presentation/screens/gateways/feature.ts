@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -10,7 +10,7 @@ declare module '../../navigation/types' {
 
 export const gateways: AppFeature = {
   screens: {
-    Gateways: lazy(() => import('./GatewaysPage')),
+    Gateways: onDemand(() => import('./GatewaysPage')),
   },
   manageRows: [
     {

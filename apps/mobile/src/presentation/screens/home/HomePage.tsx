@@ -1,12 +1,13 @@
 import { doorApi } from '@smart-community/core/doors/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconBadge } from '../../components/Icon';
 import { Grid, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
+import { onDemand } from '../../components/on-demand';
 import { corner, faintShadow, space } from '../../constants/theme';
 import { useAccount } from '../../hooks/account';
 import { usePalette } from '../../hooks/appearance';
@@ -17,7 +18,7 @@ import { useDoorsDrawn } from '../../stores/start';
 import { ApplicationCard } from './ApplicationCard';
 import { HomeHeader } from './HomeHeader';
 
-const JoinPage = lazy(() => import('../join/JoinPage'));
+const JoinPage = onDemand(() => import('../join/JoinPage'));
 
 function ServiceTile({ screen, label, icon, tone }: Entry): ReactElement {
   const go = useGo();

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -15,12 +15,12 @@ declare module '../../navigation/types' {
 
 export const households: AppFeature = {
   screens: {
-    MyHousehold: lazy(() => import('./MyHouseholdPage')),
-    Household: lazy(() => import('./HouseholdPage')),
-    AddToHousehold: lazy(() => import('./AddToHouseholdPage')),
-    AddWithoutPhone: lazy(() => import('./AddWithoutPhonePage')),
-    LetHome: lazy(() => import('./LetHomePage')),
-    MoveOut: lazy(() => import('./MoveOutPage')),
+    MyHousehold: onDemand(() => import('./MyHouseholdPage')),
+    Household: onDemand(() => import('./HouseholdPage')),
+    AddToHousehold: onDemand(() => import('./AddToHouseholdPage')),
+    AddWithoutPhone: onDemand(() => import('./AddWithoutPhonePage')),
+    LetHome: onDemand(() => import('./LetHomePage')),
+    MoveOut: onDemand(() => import('./MoveOutPage')),
   },
   profileRows: [
     {
@@ -35,12 +35,12 @@ export const households: AppFeature = {
     homeSection: {
       order: 5,
       access: 'applicant',
-      Component: lazy(async () => ({ default: (await import('./Invitations')).InvitationCards })),
+      Component: onDemand(async () => ({ default: (await import('./Invitations')).InvitationCards })),
     },
     background: {
       order: 50,
       access: 'signedIn',
-      Component: lazy(async () => ({ default: (await import('./Invitations')).InvitationPrompt })),
+      Component: onDemand(async () => ({ default: (await import('./Invitations')).InvitationPrompt })),
     },
   },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -9,6 +9,6 @@ declare module '../../navigation/types' {
 
 export const inbox: AppFeature = {
   screens: {
-    Inbox: lazy(() => import('./InboxPage')),
+    Inbox: onDemand(() => import('./InboxPage')),
   },
 };

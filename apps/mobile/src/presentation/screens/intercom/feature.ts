@@ -1,6 +1,6 @@
 import type { Station } from '@smart-community/core/intercom/stations';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -20,9 +20,9 @@ declare module '../../../data/settings' {
 
 export const intercom: AppFeature = {
   screens: {
-    Intercom: lazy(() => import('./IntercomPage')),
-    DoorStations: lazy(() => import('./StationsPage')),
-    DoorStationEditor: lazy(() => import('./StationEditorPage')),
+    Intercom: onDemand(() => import('./IntercomPage')),
+    DoorStations: onDemand(() => import('./StationsPage')),
+    DoorStationEditor: onDemand(() => import('./StationEditorPage')),
   },
   homeTiles: [
     {
@@ -44,7 +44,7 @@ export const intercom: AppFeature = {
     },
   ],
   slots: {
-    background: { order: 60, access: 'signedIn', Component: lazy(() => import('./CallListener')) },
-    stewardAction: { order: 10, access: 'resident', Component: lazy(() => import('./CallSteward')) },
+    background: { order: 60, access: 'signedIn', Component: onDemand(() => import('./CallListener')) },
+    stewardAction: { order: 10, access: 'resident', Component: onDemand(() => import('./CallSteward')) },
   },
 };

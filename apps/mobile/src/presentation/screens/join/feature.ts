@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -10,7 +10,7 @@ declare module '../../navigation/types' {
 
 export const join: AppFeature = {
   screens: {
-    Join: lazy(() => import('./JoinPage')),
+    Join: onDemand(() => import('./JoinPage')),
   },
   profileRows: [
     {

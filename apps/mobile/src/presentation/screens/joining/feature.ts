@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -14,9 +14,9 @@ const forOffice = { access: 'people.manage', group: 'people' } as const;
 
 export const joining: AppFeature = {
   screens: {
-    ResidentsList: lazy(() => import('./ResidentsListPage')),
-    ImportResidents: lazy(() => import('./ImportResidentsPage')),
-    LobbyPoster: lazy(() => import('./LobbyPosterPage')),
+    ResidentsList: onDemand(() => import('./ResidentsListPage')),
+    ImportResidents: onDemand(() => import('./ImportResidentsPage')),
+    LobbyPoster: onDemand(() => import('./LobbyPosterPage')),
   },
   manageRows: [
     {
@@ -43,6 +43,6 @@ export const joining: AppFeature = {
   ],
   slots: {
     // Below the doors, so that an offer never comes between a member and a door.
-    homeSection: { order: 6, access: 'signedIn', Component: lazy(() => import('./FurtherHomes')) },
+    homeSection: { order: 6, access: 'signedIn', Component: onDemand(() => import('./FurtherHomes')) },
   },
 };

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -17,8 +17,8 @@ declare module '../../navigation/types' {
 
 export const manage: AppFeature = {
   screens: {
-    Manage: lazy(() => import('./ManagePage')),
-    CommunityDetails: lazy(() => import('./CommunityDetailsPage')),
+    Manage: onDemand(() => import('./ManagePage')),
+    CommunityDetails: onDemand(() => import('./CommunityDetailsPage')),
   },
   tabs: [
     {

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import { KeyKeeper } from './KeyKeeper';
 import { ScanButton, ShowMyCode } from './Shortcuts';
@@ -13,8 +13,8 @@ declare module '../../navigation/types' {
 
 export const myCode: AppFeature = {
   screens: {
-    MyCode: lazy(() => import('./MyCodePage')),
-    CodeScanner: lazy(() => import('./ScannerPage')),
+    MyCode: onDemand(() => import('./MyCodePage')),
+    CodeScanner: onDemand(() => import('./ScannerPage')),
   },
   tabs: [
     { screen: 'MyCode', label: phrase('My Code', '我的码'), icon: 'qr-code-2', access: 'member', order: 20 },

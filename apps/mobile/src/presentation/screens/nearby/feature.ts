@@ -1,6 +1,6 @@
 import type { NearbyPlace } from '@smart-community/core/nearby/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -13,9 +13,9 @@ declare module '../../navigation/types' {
 
 export const nearby: AppFeature = {
   screens: {
-    Nearby: lazy(() => import('./NearbyPage')),
-    NearbyPlaces: lazy(() => import('./PlacesPage')),
-    PlaceEditor: lazy(() => import('./PlaceEditorPage')),
+    Nearby: onDemand(() => import('./NearbyPage')),
+    NearbyPlaces: onDemand(() => import('./PlacesPage')),
+    PlaceEditor: onDemand(() => import('./PlaceEditorPage')),
   },
   homeTiles: [
     {

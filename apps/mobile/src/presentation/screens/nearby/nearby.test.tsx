@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { coldStart, realFetch, signInAs, standIn } from '../../../../testing/app';
 import { findPosition } from '../../../infrastructure/position';
+import { AppearanceProvider } from '../../providers/AppearanceProvider';
 import { PlaceMap } from './PlaceMap';
 
 const centre = { lat: 31.2304, lng: 121.4737 };
@@ -41,7 +42,9 @@ describe('on Android', () => {
     ['both', { canShowMap: () => true }, true],
   ])('a phone with %s mounts the map only if it can', (_, support, isMounted) => {
     NativeModules.MapSupport = support;
-    render(<PlaceMap label="Map" centre={centre} reach={500} datum="gcj02" pins={[]} />);
+    render(<PlaceMap label="Map" centre={centre} reach={500} datum="gcj02" pins={[]} />, {
+      wrapper: AppearanceProvider,
+    });
     expect(screen.UNSAFE_queryByType('MapView') !== null).toBe(isMounted);
     expect(screen.queryByText('↑ North') === null).toBe(isMounted);
   });

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -13,10 +13,10 @@ declare module '../../navigation/types' {
 
 export const neighbors: AppFeature = {
   screens: {
-    Neighbors: lazy(() => import('./FeedPage')),
-    NewPost: lazy(() => import('./NewPostPage')),
-    Post: lazy(() => import('./PostPage')),
-    ReportedPosts: lazy(() => import('./ReportedPostsPage')),
+    Neighbors: onDemand(() => import('./FeedPage')),
+    NewPost: onDemand(() => import('./NewPostPage')),
+    Post: onDemand(() => import('./PostPage')),
+    ReportedPosts: onDemand(() => import('./ReportedPostsPage')),
   },
   tabs: [
     { screen: 'Neighbors', label: phrase('Neighbors', '邻里'), icon: 'forum', access: 'member', order: 30 },

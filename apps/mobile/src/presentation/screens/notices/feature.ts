@@ -1,6 +1,6 @@
 import type { Notice } from '@smart-community/core/notices/api';
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -15,13 +15,13 @@ const entry = { screen: 'Notices', label: phrase('Notices', '公告'), icon: 'ca
 
 export const notices: AppFeature = {
   screens: {
-    Notices: lazy(() => import('./NoticesPage')),
-    Notice: lazy(() => import('./NoticePage')),
-    NoticeEditor: lazy(() => import('./NoticeEditorPage')),
+    Notices: onDemand(() => import('./NoticesPage')),
+    Notice: onDemand(() => import('./NoticePage')),
+    NoticeEditor: onDemand(() => import('./NoticeEditorPage')),
   },
   homeTiles: [{ ...entry, access: 'applicant', order: 13 }],
   manageRows: [{ ...entry, access: 'content.manage', order: 1, group: 'life' }],
   slots: {
-    homeSection: { order: 20, access: 'applicant', Component: lazy(() => import('./LatestNotices')) },
+    homeSection: { order: 20, access: 'applicant', Component: onDemand(() => import('./LatestNotices')) },
   },
 };

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -12,9 +12,9 @@ declare module '../../navigation/types' {
 
 export const passes: AppFeature = {
   screens: {
-    Passes: lazy(() => import('./PassesPage')),
-    InviteVisitor: lazy(() => import('./InvitePage')),
-    Pass: lazy(() => import('./PassPage')),
+    Passes: onDemand(() => import('./PassesPage')),
+    InviteVisitor: onDemand(() => import('./InvitePage')),
+    Pass: onDemand(() => import('./PassPage')),
   },
   homeTiles: [
     {

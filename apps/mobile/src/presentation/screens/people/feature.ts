@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -14,11 +14,11 @@ declare module '../../navigation/types' {
 
 export const people: AppFeature = {
   screens: {
-    Approvals: lazy(() => import('./ApprovalsPage')),
-    Application: lazy(() => import('./ApplicationPage')),
-    Members: lazy(() => import('./MembersPage')),
-    Member: lazy(() => import('./MemberPage')),
-    OfficeCode: lazy(() => import('./OfficeCodePage')),
+    Approvals: onDemand(() => import('./ApprovalsPage')),
+    Application: onDemand(() => import('./ApplicationPage')),
+    Members: onDemand(() => import('./MembersPage')),
+    Member: onDemand(() => import('./MemberPage')),
+    OfficeCode: onDemand(() => import('./OfficeCodePage')),
   },
   manageRows: [
     {

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import { AppLock } from './AppLock';
 
@@ -17,13 +17,13 @@ declare module '../../navigation/types' {
 
 export const profile: AppFeature = {
   screens: {
-    Profile: lazy(() => import('./ProfilePage')),
-    Appearance: lazy(() => import('./AppearancePage')),
-    Account: lazy(() => import('./AccountPage')),
-    ChangeNumber: lazy(() => import('./ChangeNumberPage')),
-    DeleteAccount: lazy(() => import('./DeleteAccountPage')),
-    Notifications: lazy(() => import('./NotificationsPage')),
-    SignedInPhones: lazy(() => import('./SignedInPhonesPage')),
+    Profile: onDemand(() => import('./ProfilePage')),
+    Appearance: onDemand(() => import('./AppearancePage')),
+    Account: onDemand(() => import('./AccountPage')),
+    ChangeNumber: onDemand(() => import('./ChangeNumberPage')),
+    DeleteAccount: onDemand(() => import('./DeleteAccountPage')),
+    Notifications: onDemand(() => import('./NotificationsPage')),
+    SignedInPhones: onDemand(() => import('./SignedInPhonesPage')),
   },
   tabs: [
     { screen: 'Profile', label: phrase('Profile', '我的'), icon: 'person', access: 'signedIn', order: 90 },

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -9,7 +9,7 @@ declare module '../../navigation/types' {
 }
 
 export const readers: AppFeature = {
-  screens: { Rosters: lazy(() => import('./RostersPage')) },
+  screens: { Rosters: onDemand(() => import('./RostersPage')) },
   manageRows: [
     {
       screen: 'Rosters',
@@ -20,5 +20,7 @@ export const readers: AppFeature = {
       group: 'doors',
     },
   ],
-  slots: { doorSetup: { order: 40, access: 'doors.manage', Component: lazy(() => import('./ReaderSetup')) } },
+  slots: {
+    doorSetup: { order: 40, access: 'doors.manage', Component: onDemand(() => import('./ReaderSetup')) },
+  },
 };

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -15,10 +15,10 @@ const entry = { screen: 'Rentals', label: phrase('Rentals', '房屋租赁'), ico
 
 export const rentals: AppFeature = {
   screens: {
-    Rentals: lazy(() => import('./RentalsPage')),
-    Listing: lazy(() => import('./ListingPage')),
-    NewListing: lazy(() => import('./NewListingPage')),
-    RentalEnquiries: lazy(() => import('./EnquiriesPage')),
+    Rentals: onDemand(() => import('./RentalsPage')),
+    Listing: onDemand(() => import('./ListingPage')),
+    NewListing: onDemand(() => import('./NewListingPage')),
+    RentalEnquiries: onDemand(() => import('./EnquiriesPage')),
   },
   homeTiles: [{ ...entry, tone: 'caution', access: 'member', order: 43 }],
   manageRows: [{ ...entry, access: 'posts.moderate', order: 43, group: 'life' }],

@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Sensor } from '@smart-community/core/sensors/api';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -13,8 +13,8 @@ declare module '../../navigation/types' {
 
 export const sensors: AppFeature = {
   screens: {
-    Sensors: lazy(() => import('./SensorsPage')),
-    SensorEditor: lazy(() => import('./SensorEditorPage')),
+    Sensors: onDemand(() => import('./SensorsPage')),
+    SensorEditor: onDemand(() => import('./SensorEditorPage')),
   },
   manageRows: [
     {

@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -12,9 +12,9 @@ declare module '../../navigation/types' {
 
 export const staff: AppFeature = {
   screens: {
-    Staff: lazy(() => import('./StaffPage')),
-    InviteStaff: lazy(() => import('./InviteStaffPage')),
-    AuditTrail: lazy(() => import('./AuditTrailPage')),
+    Staff: onDemand(() => import('./StaffPage')),
+    InviteStaff: onDemand(() => import('./InviteStaffPage')),
+    AuditTrail: onDemand(() => import('./AuditTrailPage')),
   },
   manageRows: [
     {

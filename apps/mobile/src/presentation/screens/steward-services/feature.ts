@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { ServiceItem } from '@smart-community/core/steward-services/api';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,12 +16,12 @@ declare module '../../navigation/types' {
 
 export const stewardServices: AppFeature = {
   screens: {
-    StewardServices: lazy(() => import('./ServicesPage')),
-    OrderService: lazy(() => import('./OrderPage')),
-    MyServiceOrders: lazy(() => import('./MyOrdersPage')),
-    ServiceOrderBoard: lazy(() => import('./OrderBoardPage')),
-    ServiceCatalogue: lazy(() => import('./CataloguePage')),
-    ServiceEditor: lazy(() => import('./ServiceEditorPage')),
+    StewardServices: onDemand(() => import('./ServicesPage')),
+    OrderService: onDemand(() => import('./OrderPage')),
+    MyServiceOrders: onDemand(() => import('./MyOrdersPage')),
+    ServiceOrderBoard: onDemand(() => import('./OrderBoardPage')),
+    ServiceCatalogue: onDemand(() => import('./CataloguePage')),
+    ServiceEditor: onDemand(() => import('./ServiceEditorPage')),
   },
   homeTiles: [
     {

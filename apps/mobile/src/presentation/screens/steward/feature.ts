@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Assignment } from '@smart-community/core/steward/assignments';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -18,10 +18,10 @@ declare module '../../navigation/types' {
 
 export const steward: AppFeature = {
   screens: {
-    Steward: lazy(() => import('./StewardPage')),
-    StewardInbox: lazy(() => import('./StewardInboxPage')),
-    StewardAssignments: lazy(() => import('./AssignmentsPage')),
-    AssignSteward: lazy(() => import('./AssignPage')),
+    Steward: onDemand(() => import('./StewardPage')),
+    StewardInbox: onDemand(() => import('./StewardInboxPage')),
+    StewardAssignments: onDemand(() => import('./AssignmentsPage')),
+    AssignSteward: onDemand(() => import('./AssignPage')),
   },
   homeTiles: [
     {

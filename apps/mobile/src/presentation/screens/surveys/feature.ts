@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Survey } from '@smart-community/core/surveys/api';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -18,12 +18,12 @@ const entry = { label: phrase('Surveys', '问卷调查'), icon: 'poll' } as cons
 
 export const surveys: AppFeature = {
   screens: {
-    Surveys: lazy(() => import('./SurveysPage')),
-    Survey: lazy(() => import('./SurveyPage')),
-    ManageSurveys: lazy(() => import('./ManageSurveysPage')),
-    SurveyResults: lazy(() => import('./ResultsPage')),
-    SurveyTexts: lazy(() => import('./TextsPage')),
-    SurveyEditor: lazy(() => import('./SurveyEditorPage')),
+    Surveys: onDemand(() => import('./SurveysPage')),
+    Survey: onDemand(() => import('./SurveyPage')),
+    ManageSurveys: onDemand(() => import('./ManageSurveysPage')),
+    SurveyResults: onDemand(() => import('./ResultsPage')),
+    SurveyTexts: onDemand(() => import('./TextsPage')),
+    SurveyEditor: onDemand(() => import('./SurveyEditorPage')),
   },
   homeTiles: [{ ...entry, screen: 'Surveys', tone: 'good', access: 'resident', order: 33 }],
   manageRows: [{ ...entry, screen: 'ManageSurveys', access: 'content.manage', order: 2, group: 'life' }],

@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Desk } from '@smart-community/core/tickets/rules';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -16,12 +16,12 @@ declare module '../../navigation/types' {
 
 export const tickets: AppFeature = {
   screens: {
-    Repairs: lazy(async () => ({ default: (await import('./TicketsPage')).RepairsPage })),
-    Complaints: lazy(async () => ({ default: (await import('./TicketsPage')).ComplaintsPage })),
-    NewTicket: lazy(() => import('./NewTicketPage')),
-    Ticket: lazy(() => import('./TicketPage')),
-    RepairBoard: lazy(async () => ({ default: (await import('./BoardPage')).RepairBoardPage })),
-    ComplaintBoard: lazy(async () => ({ default: (await import('./BoardPage')).ComplaintBoardPage })),
+    Repairs: onDemand(async () => ({ default: (await import('./TicketsPage')).RepairsPage })),
+    Complaints: onDemand(async () => ({ default: (await import('./TicketsPage')).ComplaintsPage })),
+    NewTicket: onDemand(() => import('./NewTicketPage')),
+    Ticket: onDemand(() => import('./TicketPage')),
+    RepairBoard: onDemand(async () => ({ default: (await import('./BoardPage')).RepairBoardPage })),
+    ComplaintBoard: onDemand(async () => ({ default: (await import('./BoardPage')).ComplaintBoardPage })),
   },
   homeTiles: [
     {
@@ -58,5 +58,7 @@ export const tickets: AppFeature = {
       group: 'services',
     },
   ],
-  slots: { background: { order: 30, access: 'member', Component: lazy(() => import('./TicketWatcher')) } },
+  slots: {
+    background: { order: 30, access: 'member', Component: onDemand(() => import('./TicketWatcher')) },
+  },
 };

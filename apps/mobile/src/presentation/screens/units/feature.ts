@@ -1,5 +1,5 @@
 import { phrase } from '@smart-community/core/phrase';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 import type { Unit } from '@smart-community/core/people/units';
 
@@ -13,9 +13,9 @@ declare module '../../navigation/types' {
 
 export const units: AppFeature = {
   screens: {
-    Units: lazy(() => import('./UnitsPage')),
-    UnitEditor: lazy(() => import('./UnitEditorPage')),
-    GenerateUnits: lazy(() => import('./GenerateUnitsPage')),
+    Units: onDemand(() => import('./UnitsPage')),
+    UnitEditor: onDemand(() => import('./UnitEditorPage')),
+    GenerateUnits: onDemand(() => import('./GenerateUnitsPage')),
   },
   manageRows: [
     {

@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Vehicle } from '@smart-community/core/vehicles/api';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -14,10 +14,10 @@ declare module '../../navigation/types' {
 
 export const vehicles: AppFeature = {
   screens: {
-    Vehicles: lazy(() => import('./VehiclesPage')),
-    VehicleEditor: lazy(() => import('./VehicleEditorPage')),
-    VehicleRegister: lazy(() => import('./RegisterPage')),
-    PlateLookUp: lazy(() => import('./LookUpPage')),
+    Vehicles: onDemand(() => import('./VehiclesPage')),
+    VehicleEditor: onDemand(() => import('./VehicleEditorPage')),
+    VehicleRegister: onDemand(() => import('./RegisterPage')),
+    PlateLookUp: onDemand(() => import('./LookUpPage')),
   },
   homeTiles: [
     {

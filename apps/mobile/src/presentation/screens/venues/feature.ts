@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import type { Venue } from '@smart-community/core/venues/api';
-import { lazy } from 'react';
+import { onDemand } from '../../components/on-demand';
 import type { AppFeature } from '../../navigation/types';
 
 declare module '../../navigation/types' {
@@ -17,13 +17,13 @@ declare module '../../navigation/types' {
 
 export const venues: AppFeature = {
   screens: {
-    Venues: lazy(() => import('./VenuesPage')),
-    BookVenue: lazy(() => import('./BookVenuePage')),
-    Bookings: lazy(() => import('./BookingsPage')),
-    VenueDesk: lazy(() => import('./VenueDeskPage')),
-    VenueDay: lazy(() => import('./VenueDayPage')),
-    VenueCheckIn: lazy(() => import('./CheckInPage')),
-    VenueEditor: lazy(() => import('./VenueEditorPage')),
+    Venues: onDemand(() => import('./VenuesPage')),
+    BookVenue: onDemand(() => import('./BookVenuePage')),
+    Bookings: onDemand(() => import('./BookingsPage')),
+    VenueDesk: onDemand(() => import('./VenueDeskPage')),
+    VenueDay: onDemand(() => import('./VenueDayPage')),
+    VenueCheckIn: onDemand(() => import('./CheckInPage')),
+    VenueEditor: onDemand(() => import('./VenueEditorPage')),
   },
   homeTiles: [
     {

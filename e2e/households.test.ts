@@ -108,4 +108,12 @@ test('the office sets and clears a tenancy’s end, changes a title, and enrols 
   await expect
     .poll(async () => (await admin.call(householdApi.get, { params: { id: unitId } })).members)
     .toContainEqual(expect.objectContaining({ name: 'Old Wang', tenure: 'owner' }));
+
+  const [params] = (await admin.call(membershipApi.list, { query: { search: 'Old Wang' } })).items;
+  await admin.call(membershipApi.remove, { params });
+  await office.tap('Former', 'Old Wang', 'Erase their details');
+  await office.sees('Erase Old Wang?');
+  await office.tap('Erase their details');
+  await office.missing('Old Wang');
+  await expect(stored({ membershipId: params.id })).rejects.toMatchObject({ status: 404 });
 });

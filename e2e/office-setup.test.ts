@@ -88,4 +88,6 @@ test('a resident confirms a second listed home from Home, and the office takes s
   await office.sees('Nobody on the list has yet to join');
   await office.tap('Joined');
   await office.sees(resident.address);
+  await office.tap('Ended', 'Erase Gone', 'Erase');
+  await office.missing('Gone');
 });

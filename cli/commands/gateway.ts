@@ -5,7 +5,7 @@ import { pair, storedIdentity } from '@smart-community/gateway/pairing';
 import { SimulatedDoors } from '@smart-community/gateway/simulators/simulated-doors';
 import { openState } from '@smart-community/gateway/state';
 import { parseArgs } from 'node:util';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import { stopOnSignal } from '../process';
 
 export async function run(args: string[]): Promise<void> {
@@ -25,9 +25,12 @@ export async function run(args: string[]): Promise<void> {
       'This gateway is not paired. Add it under Manage → Gateways, then run it with --server ADDRESS --pair CODE',
     );
   }
-  const log = pino({ level: process.env.LOG_LEVEL ?? 'info', base: null });
+  const logging = { level: process.env.LOG_LEVEL ?? 'info', base: null };
+  const log = pino(logging);
+  // This line is a simulated door's only trace, so it is written at once and outlasts a kill.
+  const pulseLog = pino(logging, destination({ sync: true }));
   const simulatedDoors = new SimulatedDoors(clock, ({ name }) =>
-    log.info({ door: name }, 'A simulated door opened'),
+    pulseLog.info({ door: name }, 'A simulated door opened'),
   );
   const gateway = new Gateway({ identity, state, clock, log, drivers, simulatedDoors });
   gateway.start();

@@ -75,9 +75,7 @@ export class Gateway {
       this.firstReading = this.synchronized.catch(() => {});
     });
     this.uplink.on('doors:change', changes => this.doors.apply(changes));
-    this.uplink.on('doors:open', commands => {
-      for (const command of commands) void this.track(this.carryOut(command));
-    });
+    this.uplink.on('door:open', command => this.track(this.carryOut(command)));
     this.extensions = extensions.map(extend => extend(this));
   }
 

@@ -44,7 +44,6 @@ const settleEvent = preparedWrite(
 /** Carries commands to gateways, and their reports back to whoever waits, on any server process. */
 export class Attempts {
   private readonly waiters = new Map<string, Set<(reason: AccessReason) => void>>();
-  private readonly outgoing = new Map<string, OpenCommand[]>();
   /** Commands whose gateway was not here, by gateway. Each is dropped at its deadline. */
   private readonly undelivered = new Map<string, Set<OpenCommand>>();
 
@@ -59,15 +58,15 @@ export class Attempts {
     cluster.on('attemptsSettled', settled => {
       for (const { id, reason } of settled) for (const wake of this.waiters.get(id) ?? []) wake(reason);
     });
-    cluster.on('gatewayReady', ({ gatewayId }) =>
-      this.deliver(gatewayId, [...(this.undelivered.get(gatewayId) ?? [])]),
-    );
+    cluster.on('gatewayReady', ({ gatewayId }) => {
+      for (const command of this.undelivered.get(gatewayId) ?? []) this.deliver(gatewayId, command);
+    });
   }
 
   /** Sends a stored attempt's command, and resolves with how it ended by its deadline. */
   async command(gatewayId: string, command: OpenCommand): Promise<AccessReason> {
     const outcome = this.outcomeOf(command.attemptId, command.deadline);
-    this.enqueue(gatewayId, command);
+    this.deliver(gatewayId, command);
     const reason = await outcome;
     this.undelivered.get(gatewayId)?.delete(command);
     return reason;
@@ -81,26 +80,15 @@ export class Attempts {
     return stored.pendingUntil === 0 ? stored.reason : outcome;
   }
 
-  /** Commands that shared a commit share a message. */
-  private enqueue(gatewayId: string, command: OpenCommand): void {
-    if (!this.outgoing.has(gatewayId)) {
-      const commands: OpenCommand[] = [];
-      this.outgoing.set(gatewayId, commands);
-      process.nextTick(() => {
-        this.outgoing.delete(gatewayId);
-        this.deliver(gatewayId, commands);
-      });
-    }
-    this.outgoing.get(gatewayId)!.push(command);
-  }
-
-  private deliver(gatewayId: string, commands: OpenCommand[]): void {
-    const inTime = commands.filter(({ deadline }) => this.server.clock.now() < deadline);
-    if (inTime.length === 0) return;
-    const hasLeft = this.server.gateways.send(gatewayId, 'doors:open', inTime);
-    const waiting = this.undelivered.get(gatewayId) ?? new Set<OpenCommand>();
-    this.undelivered.set(gatewayId, waiting);
-    for (const command of inTime) waiting[hasLeft ? 'delete' : 'add'](command);
+  private deliver(gatewayId: string, command: OpenCommand): void {
+    if (this.server.clock.now() >= command.deadline) return;
+    if (this.server.gateways.send(gatewayId, 'door:open', command))
+      this.undelivered.get(gatewayId)?.delete(command);
+    else
+      this.undelivered.set(
+        gatewayId,
+        (this.undelivered.get(gatewayId) ?? new Set<OpenCommand>()).add(command),
+      );
   }
 
   private outcomeOf(id: string, deadline: number): Promise<AccessReason> {

@@ -135,10 +135,10 @@ describe('field case 1: nothing pulses past its deadline', () => {
     } = await world.estate();
     const link = world.server.gateways.link(gatewayId);
     let held;
-    link.send = (_name, commands) => (held = commands);
+    link.send = (_name, command) => (held = command);
     await expect(tap(resident, gateId, nearlyDead(3 * SECOND))).rejects.toMatchObject({ status: 504 });
     delete link.send;
-    link.send('doors:open', held);
+    link.send('door:open', held);
     await tap(resident, resident.doorId);
     expect(world.pulses(gateId)).toBe(0);
   });

@@ -152,6 +152,23 @@ test('someone with no smartphone is enrolled once however often it is sent, up t
   await refused(enrol('one too many'), 'household_full');
 });
 
+test('the office erases someone with no smartphone once they have left, and nobody else', async () => {
+  const { owner, admin, params, join } = await home();
+  const listed = async (status, search) =>
+    (await admin.call(membershipApi.list, { query: { status, search } })).items;
+  await owner.call(householdApi.enrol, { params, body: { name: 'Grandma', livesAs: 'family' } });
+  const [grandma] = await listed('active', 'grandma');
+  const son = { id: (await join('Son')).membershipId };
+  await refused(admin.call(membershipApi.erase, { params: grandma }), 'not_erasable');
+  for (const params of [grandma, son]) await admin.call(membershipApi.remove, { params });
+  await refused(admin.call(membershipApi.erase, { params: son }), 'not_erasable');
+  await refused((await world.estate()).admin.call(membershipApi.erase, { params: grandma }), 'not_found');
+  await admin.call(membershipApi.erase, { params: grandma });
+  expect(await listed('removed', '')).toMatchObject([{ name: 'Son' }]);
+  const user = world.server.store.read.selectFrom('users').select('name').where('id', '=', grandma.userId);
+  expect(await user.execute()).toEqual([{ name: '' }]);
+});
+
 test('a tenant’s arrival changes nothing; letting does, and the owner moves back only to an empty home', async () => {
   const { estate, owner, admin, params, join, opens } = await home();
   const [son, tenant, partner] = [await join('Son'), await join('Tenant', asTenant), await join('Partner')];

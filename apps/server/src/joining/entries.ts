@@ -23,6 +23,15 @@ export function selectEntries(db: Db): EntryQuery {
     .select(['building', 'entrance', 'number']);
 }
 
+function getEntry(db: Db, communityId: string, id: string): Promise<EntryRow> {
+  return selectEntries(db)
+    .where('listedResidents.id', '=', id)
+    .where('listedResidents.communityId', '=', communityId)
+    .executeTakeFirstOrThrow(problems.notFound);
+}
+
+export const erasedEntry = { status: 'ended', name: '', phone: null, email: null } as const;
+
 export function presentPlace(entry: EntryRow): Pick<Listing, 'id' | 'unit' | 'livesAs' | 'endsAt'> {
   const { id, building, entrance, number, livesAs, endsAt } = entry;
   return { id, unit: { building, entrance, number }, livesAs, endsAt: toIso(endsAt) };
@@ -75,14 +84,25 @@ export function addListRoutes(server: Server): void {
 
   router.add(listingApi.remove, ({ caller, params: { id } }) =>
     store.write(async tx => {
-      const entry = await selectEntries(tx)
-        .where('listedResidents.id', '=', id)
-        .where('listedResidents.communityId', '=', caller.communityId)
-        .executeTakeFirstOrThrow(problems.notFound);
+      const entry = await getEntry(tx, caller.communityId, id);
       if (!(await changeEntries(server, tx, { status: 'ended' }, having({ id, status: 'waiting' }))))
         throw listingProblems.notWaiting();
       const who = joinPhrases([entry.name, unitLabel(entry)]);
       await audit(tx, caller, phrase(`Took ${who.en} off the residents list`, `将 ${who.zh} 移出了住户名单`));
+      return {};
+    }),
+  );
+
+  router.add(listingApi.erase, ({ caller, params: { id } }) =>
+    store.write(async tx => {
+      const home = unitLabel(await getEntry(tx, caller.communityId, id));
+      if (!(await changeEntries(server, tx, erasedEntry, having({ id, status: 'ended' }))))
+        throw listingProblems.notEnded();
+      await audit(
+        tx,
+        caller,
+        phrase(`Erased an ended entry of ${home.en}`, `清除了${home.zh}的一条已结束名单记录`),
+      );
       return {};
     }),
   );

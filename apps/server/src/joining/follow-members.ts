@@ -2,8 +2,7 @@ import { HOUR } from '@smart-community/core/time';
 import { getUser } from '../accounts/users';
 import { takeTurn, type Row, type Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
-
-import { changeEntries, having, naming } from './entries';
+import { changeEntries, erasedEntry, having, naming } from './entries';
 
 /**
  * When the last owner of a home leaves, the owners who never joined have left too, and likewise
@@ -85,7 +84,7 @@ export function followMembers(server: Server): void {
     return changeEntries(
       server,
       tx,
-      { status: 'ended', name: '', phone: null, email: null },
+      erasedEntry,
       where => where.or([where('userId', '=', userId), naming(account)(where)]),
       where => where('communityId', 'in', communities),
     );

@@ -190,6 +190,20 @@ describe('an entry admits nobody, and importing it again changes nothing,', () =
     expect(await inbox(estate.admin)).toContain('Building 1 · 2 is not their home');
   });
 
+  test('after the office erases it', async () => {
+    const phone = freshNumber();
+    const estate = await listed(`3,A,${phone},,,`);
+    const [params] = await estate.entries();
+    await expect(estate.admin.call(listingApi.erase, { params })).rejects.toMatchObject({
+      code: 'not_ended',
+    });
+    await estate.admin.call(listingApi.remove, { params });
+    await expect((await world.estate()).admin.call(listingApi.erase, { params })).rejects.toMatchObject(gone);
+    await estate.admin.call(listingApi.erase, { params });
+    await expectSpent(estate, phone);
+    expect(await estate.entries('ended')).toMatchObject([{ name: '', phone: null, email: null }]);
+  });
+
   test('after its last day, nor do those of the tenant’s family', async () => {
     const [phone, child] = [freshNumber(), freshNumber()];
     const estate = await listed(`3,Lin,${phone},,tenant,${inDays(1)}`, `3,Child,${child},,family,`);

@@ -63,7 +63,7 @@ const insertPass = prepared((db, pass: PassRow) => {
       ...{ id, communityId, hostId, unitId, occupancyId, visitorName, plate, doorIds },
       ...{ validFrom, validTo, code, pin, allowsReentry, createdAt },
     })
-    .onConflict(conflict => conflict.columns(['communityId', 'pin']).doNothing());
+    .onConflict(conflict => conflict.doNothing());
 });
 
 const newPin = (): string => pinOf(randomInt(10 ** PIN_LENGTH));
@@ -114,10 +114,14 @@ function newPass({ userId, communityId }: Caller, home: Home, input: PassInput, 
 async function storePass(server: Server, tx: Tx, home: Home, pass: PassRow): Promise<PassRow> {
   if (!(await holdMembership(tx, home)).numAffectedRows) throw passProblems.notLivingHere();
   await takeTurn(tx, 'users', pass.hostId);
-  const [earlier] = (await passById(tx, pass)).rows;
-  if (earlier) return earlier;
-  if ((await activePasses(tx, pass)).rows.length >= MAX_ACTIVE_PASSES) throw passProblems.tooMany();
-  while (!(await insertPass(tx, pass)).numAffectedRows) pass.pin = newPin();
+  const hasRoom = (await activePasses(tx, pass)).rows.length < MAX_ACTIVE_PASSES;
+  while (!hasRoom || !(await insertPass(tx, pass)).numAffectedRows) {
+    const [earlier] = (await passById(tx, pass)).rows;
+    if (earlier) return earlier;
+    if (!hasRoom) throw passProblems.tooMany();
+    // Another pass has this PIN.
+    pass.pin = newPin();
+  }
   await announcePass(server, tx, pass);
   return pass;
 }

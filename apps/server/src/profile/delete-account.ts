@@ -1,9 +1,13 @@
 import { displayAddress } from '@smart-community/core/accounts/api';
 import { profileApi } from '@smart-community/core/accounts/profile';
+import { membershipApi, membershipProblems } from '@smart-community/core/people/memberships';
+import { phrase } from '@smart-community/core/phrase';
 import { sql } from 'kysely';
 import { endSession } from '../accounts/sessions';
 import { getUser } from '../accounts/users';
+import { audit } from '../audit/record';
 import { announceMembership, endMembership } from '../people/lifecycle';
+import { getMember, placeOf, signsIn } from '../people/members';
 import { takeTurn, type Tx } from '../platform/database/store';
 import type { Server } from '../platform/server';
 import type { DeletedAccount } from './hooks';
@@ -38,24 +42,51 @@ async function forgetAddresses(tx: Tx, { userId, phone, email }: DeletedAccount)
   }
 }
 
-export function addDeletionRoute(server: Server): void {
-  server.router.add(profileApi.deleteAccount, async ({ caller }) => {
-    const { userId } = caller;
-    const erased = (await personalTables()).filter(({ onDeletion }) => onDeletion === 'erase').reverse();
-    await server.store.write(async tx => {
-      await takeTurn(tx, 'users', userId);
+async function erasePerson(server: Server, tx: Tx, userId: string): Promise<void> {
+  const { phone, email } = await getUser(tx, userId);
+  await endAllAccess(server, tx, userId);
+  await server.hooks.run('accountDeleting', tx, { userId, phone, email });
+  await forgetAddresses(tx, { userId, phone, email });
+  for (const { name, by, onDeletion } of (await personalTables()).toReversed())
+    if (onDeletion === 'erase') await untyped(tx).deleteFrom(name).where(by, '=', userId).execute();
+  await tx
+    .updateTable('users')
+    .set({ name: '', phone: null, email: null })
+    .where('id', '=', userId)
+    .execute();
+}
+
+export function addDeletionRoutes(server: Server): void {
+  const { router, store } = server;
+
+  router.add(profileApi.deleteAccount, ({ caller }) =>
+    store.write(async tx => {
+      await takeTurn(tx, 'users', caller.userId);
       await requireWholeAccount(tx, caller);
-      const { phone, email } = await getUser(tx, userId);
-      await endAllAccess(server, tx, userId);
-      await server.hooks.run('accountDeleting', tx, { userId, phone, email });
-      await forgetAddresses(tx, { userId, phone, email });
-      for (const { name, by } of erased) await untyped(tx).deleteFrom(name).where(by, '=', userId).execute();
-      await tx
-        .updateTable('users')
-        .set({ name: '', phone: null, email: null })
-        .where('id', '=', userId)
-        .execute();
-    });
-    return {};
-  });
+      await erasePerson(server, tx, caller.userId);
+      return {};
+    }),
+  );
+
+  router.add(membershipApi.erase, ({ caller, params: { id } }) =>
+    store.write(async tx => {
+      const member = await getMember(tx, caller.communityId, id);
+      const { userId } = member;
+      await takeTurn(tx, 'users', userId);
+      const held = tx
+        .selectFrom('memberships')
+        .select('id')
+        .where('userId', '=', userId)
+        .where('status', '!=', 'removed');
+      if (signsIn(member) || (await held.executeTakeFirst())) throw membershipProblems.notErasable();
+      await erasePerson(server, tx, userId);
+      const home = placeOf(member);
+      await audit(
+        tx,
+        caller,
+        phrase(`Erased a former member of ${home.en}`, `清除了${home.zh}一名已迁出成员的资料`),
+      );
+      return {};
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../platform/server';
-import { addDeletionRoute } from './delete-account';
+import { addDeletionRoutes } from './delete-account';
 import { addExportRoute } from './export-data';
 import { addNumberRoute, addSessionRoutes } from './phones';
 
@@ -10,6 +10,6 @@ export const profile: Feature = {
     addSessionRoutes(server);
     addNumberRoute(server);
     addExportRoute(server);
-    addDeletionRoute(server);
+    addDeletionRoutes(server);
   },
 };

@@ -58,7 +58,7 @@ export const attemptReportsSchema = z.array(attemptReportSchema).max(MAX_REPORTS
 
 export interface ServerToGateway {
   'doors:change': (changes: DoorChanges) => void;
-  'doors:open': (commands: OpenCommand[]) => void;
+  'door:open': (command: OpenCommand) => void;
 }
 
 /** The server acknowledges each of these with `{reply}` once it is stored, or with `{error}`. */

@@ -49,6 +49,13 @@ export const listingApi = {
     access: 'people.manage',
     reply: done,
   }),
+  erase: route({
+    method: 'POST',
+    path: '/listed-residents/:id/erase',
+    summary: 'Erase the name and addresses of an entry that has ended',
+    access: 'people.manage',
+    reply: done,
+  }),
   mine: route({
     method: 'GET',
     path: '/me/listed-homes',
@@ -98,6 +105,12 @@ export const posterApi = {
 };
 
 export const listingProblems = {
+  notEnded: problem(
+    409,
+    'not_ended',
+    'Only an entry that has ended can be erased',
+    '只能清除已结束的名单记录',
+  ),
   notWaiting: problem(
     409,
     'not_waiting',

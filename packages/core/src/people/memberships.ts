@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, optionalText, text } from '../api/fields';
+import { done, id, instant, optionalText, text } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { problem } from '../api/problem';
 import { route } from '../api/route';
@@ -127,9 +127,22 @@ export const membershipApi = {
     access: 'people.manage',
     reply: memberSchema,
   }),
+  erase: route({
+    method: 'POST',
+    path: '/memberships/:id/erase',
+    summary: 'Erase a former member who had no smartphone, as deleting an account would',
+    access: 'people.manage',
+    reply: done,
+  }),
 };
 
 export const membershipProblems = {
+  notErasable: problem(
+    409,
+    'not_erasable',
+    'The office can erase only someone who has left and who never had a sign-in',
+    '物业只能清除已迁出且没有登录账号的人员',
+  ),
   alreadyMember: problem(
     409,
     'already_member',

@@ -1,6 +1,6 @@
 import { phrase } from '@smart-community/core/phrase';
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space } from '../constants/theme';
 import { useLayout, usePalette, useSay, type Wording } from '../hooks/appearance';
@@ -36,7 +36,8 @@ export function Sheet({ title, hideTitle, onClose, children }: SheetProps): Reac
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // In a browser, a dialog ignores Escape and lets focus out until its animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
       aria-label={useSay()(title)}
     >

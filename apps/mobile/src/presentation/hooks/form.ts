@@ -104,7 +104,7 @@ export function useApiForm<Values extends FieldValues, Result>(spec: FormSpec<Va
     } catch (error) {
       const field = error instanceof ApiFailure ? (error.field as Path<Values> | undefined) : undefined;
       if (field && form.getValues(field) !== undefined)
-        form.setError(field, { message: say(wordsFor(error)) });
+        form.setError(field, { message: say(wordsFor(error)) }, { shouldFocus: true });
       else setFailure(wordsFor(error));
     }
   }

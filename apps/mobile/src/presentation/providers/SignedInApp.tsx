@@ -16,7 +16,7 @@ import { Slot } from '../navigation/registry';
 import { Tabs } from '../navigation/Tabs';
 import { useDoorPreferences } from '../screens/doors/preferences';
 import { showToast } from '../stores/feedback';
-import { useDoorsDrawn } from '../stores/start';
+import { noteDoorsDrawn, useDoorsDrawn } from '../stores/start';
 
 /** The longest that the rest of the app waits for the doors. */
 const DOORS_HEAD_START = 600;
@@ -42,6 +42,10 @@ function InCommunity({ account }: { account: Account }): ReactElement | null {
   useLayoutEffect(() => {
     if (communityId !== chosenId) changeSettings({ communityId });
   }, [communityId, chosenId]);
+  const hasDoors = signedIn.standing.status === 'active';
+  useEffect(() => {
+    if (!hasDoors) noteDoorsDrawn();
+  }, [hasDoors]);
   // Requests name the chosen community, so no screen is drawn until it is the one shown.
   if (communityId !== chosenId) return null;
   return (

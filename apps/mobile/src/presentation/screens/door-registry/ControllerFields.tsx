@@ -75,7 +75,7 @@ export function ControllerFields({ form, door }: ControllerFieldsProps): ReactEl
         <ConnectionTest
           doorId={door?.id}
           controller={{ driver, gatewayId, settings }}
-          isValid={() => form.trigger('settings')}
+          isValid={() => form.trigger('settings', { shouldFocus: true })}
         />
       )}
     </>

@@ -92,7 +92,10 @@ function Letting({ unitId, members }: Household): ReactElement {
               icon="person-remove"
               tone="bad"
               title={namesOf(leaving)}
-              detail={phrase('Leaves the household and loses its doors.', '移出家庭，并失去相应门禁权限。')}
+              detail={phrase(
+                'They leave the household and lose its doors.',
+                '移出家庭，并失去相应门禁权限。',
+              )}
             />
           )}
           <Row

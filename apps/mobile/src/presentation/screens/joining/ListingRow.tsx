@@ -24,20 +24,42 @@ export function ListingRow({ listing }: { listing: Listing }): ReactElement {
     },
     success: phrase('Taken off the list', '已移出名单'),
   });
+  const erase = useAction(() => call(listingApi.erase, { params: { id } }), {
+    ask: {
+      title: phrase(`Erase ${name}?`, `清除 ${name} 的资料？`),
+      message: phrase(
+        'Their name, number and e-mail leave the list for good.',
+        '其姓名、手机号和邮箱将从名单中永久清除。',
+      ),
+      action: phrase('Erase', '清除'),
+      isDestructive: true,
+    },
+    success: phrase('Erased', '已清除'),
+  });
   const place = joinPhrases([unitLabel(unit), livesAsNames[livesAs], useLastDay().words(endsAt)]);
   return (
     <Row
       icon="person"
-      title={name || phrase('Deleted account', '已注销的账号')}
+      title={name || phrase('Erased', '已清除')}
       detail={joinPhrases([place, joinPhrases([phone && displayAddress(phone), email])], name ? '\n' : '')}
       end={
-        status === 'waiting' && (
+        status === 'waiting' ? (
           <IconButton
             icon="person-remove"
             label={phrase(`Remove ${name}`, `移除 ${name}`)}
             disabled={remove.isBusy}
             onPress={remove.run}
           />
+        ) : (
+          status === 'ended' &&
+          name !== '' && (
+            <IconButton
+              icon="delete-outline"
+              label={phrase(`Erase ${name}`, `清除 ${name}`)}
+              disabled={erase.isBusy}
+              onPress={erase.run}
+            />
+          )
         )
       }
     />

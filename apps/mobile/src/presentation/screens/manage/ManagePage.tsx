@@ -1,9 +1,10 @@
+import type { ReplyOf } from '@smart-community/core/api/route';
 import { communityApi } from '@smart-community/core/communities/api';
 import { joinPhrases, phrase, type Phrase } from '@smart-community/core/phrase';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Grid, Panel, Section, Stack } from '../../components/Layout';
-import { column, Frame, usePullToRefresh } from '../../components/Page';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Grid, Panel, Section } from '../../components/Layout';
+import { column, Frame, scrollsByKeyboard, usePullToRefresh } from '../../components/Page';
 import { Pills } from '../../components/Pills';
 import { RowGroup } from '../../components/Rows';
 import { Tappable } from '../../components/Tappable';
@@ -86,55 +87,69 @@ function Count({
   );
 }
 
-export default function ManagePage(): ReactElement {
+function Overview({ counts }: { counts: ReplyOf<typeof communityApi.overview> | undefined }): ReactElement {
   const go = useGo();
   const may = useMay();
+  return (
+    <>
+      <Grid cellWidth={100} maxColumns={3}>
+        <Count
+          value={`${counts?.applications ?? '–'}`}
+          label={phrase('To approve', '待审核')}
+          onPress={may('people.manage') && (() => go.navigate('Approvals'))}
+        />
+        <Count
+          value={counts ? `${counts.doorsOnline}/${counts.doors}` : '–'}
+          label={phrase('Doors online', '门禁在线')}
+          onPress={may('doors.manage') && (() => go.navigate('DoorRegistry'))}
+        />
+        <Count
+          value={`${counts?.units ?? '–'}`}
+          label={phrase('Units', '房屋')}
+          onPress={may('units.manage') && (() => go.navigate('Units'))}
+        />
+      </Grid>
+      {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
+      <Slot name="manageTop" props={{}} />
+    </>
+  );
+}
+
+export default function ManagePage(): ReactElement {
   const overview = useReply(communityApi.overview);
   const { isDesk, isLargeText } = useLayout();
-  const hasTwoColumns = isDesk && !isLargeText;
-  const counts = overview.data;
+  const hasTwoPanes = isDesk && !isLargeText;
   return (
     <Frame
       title={phrase('Manage', '管理')}
       reply={overview}
       actions={<Slot name="manageAction" props={{}} />}
     >
-      <ScrollView
-        refreshControl={usePullToRefresh()}
-        contentContainerStyle={[column, styles.content, hasTwoColumns && styles.desk]}
-      >
-        <Stack gap="md" style={hasTwoColumns && styles.watch}>
-          <Grid cellWidth={100} maxColumns={3}>
-            <Count
-              value={`${counts?.applications ?? '–'}`}
-              label={phrase('To approve', '待审核')}
-              onPress={may('people.manage') && (() => go.navigate('Approvals'))}
-            />
-            <Count
-              value={counts ? `${counts.doorsOnline}/${counts.doors}` : '–'}
-              label={phrase('Doors online', '门禁在线')}
-              onPress={may('doors.manage') && (() => go.navigate('DoorRegistry'))}
-            />
-            <Count
-              value={`${counts?.units ?? '–'}`}
-              label={phrase('Units', '房屋')}
-              onPress={may('units.manage') && (() => go.navigate('Units'))}
-            />
-          </Grid>
-          {counts?.doors === 0 && may('doors.manage') && <SimulatedDoorOffer />}
-          <Slot name="manageTop" props={{}} />
-        </Stack>
-        <Stack gap="md" style={hasTwoColumns && styles.menu}>
-          <Menu />
-        </Stack>
-      </ScrollView>
+      <View style={styles.panes}>
+        <View style={styles.watch}>
+          <ScrollView
+            {...scrollsByKeyboard}
+            refreshControl={usePullToRefresh()}
+            contentContainerStyle={[column, styles.content]}
+          >
+            <Overview counts={overview.data} />
+            {!hasTwoPanes && <Menu />}
+          </ScrollView>
+        </View>
+        {/* Scrolls by itself, so that the doors stay in view. */}
+        {hasTwoPanes && (
+          <ScrollView style={styles.menu} contentContainerStyle={[column, styles.content]}>
+            <Menu />
+          </ScrollView>
+        )}
+      </View>
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingBottom: space.xl },
-  desk: { maxWidth: 1280, flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  panes: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 1280, alignSelf: 'center' },
   watch: { flex: 3 },
-  menu: { flex: 2 },
+  menu: { flexGrow: 2, flexBasis: 0 },
 });

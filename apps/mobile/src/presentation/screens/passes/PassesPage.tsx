@@ -34,7 +34,7 @@ export default function PassesPage(): ReactElement {
             icon={pass.plate ? 'directions-car' : 'person'}
             tone={tag.tone}
             title={pass.visitorName}
-            detail={joinPhrases([arrival || validityOf(pass, time), pass.plate])}
+            detail={joinPhrases([arrival || validityOf(pass, time), pass.plate], '\n')}
             tag={tag}
             onPress={() => go.navigate('Pass', { id: pass.id })}
           />

@@ -4,6 +4,7 @@ import { outranks } from '@smart-community/core/people/permissions';
 import { phrase } from '@smart-community/core/phrase';
 import type { ReactElement } from 'react';
 import { call } from '../../../data/api';
+import { AskFirstButton } from '../../components/AskFirstButton';
 import { SubmitButton } from '../../components/forms/Fields';
 import { Panel, Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
@@ -68,6 +69,22 @@ function MemberActions({ member }: { member: Member }): ReactElement {
   );
 }
 
+function EraseButton({ member: { id, name } }: { member: Member }): ReactElement {
+  const go = useGo();
+  return (
+    <AskFirstButton
+      label={phrase('Erase their details', '清除其资料')}
+      question={phrase(`Erase ${name}?`, `清除 ${name} 的资料？`)}
+      consequence={phrase(
+        'Their name and memberships are erased for good. The audit trail may still name them.',
+        '其姓名和成员记录将永久清除，操作记录中可能仍有其姓名。',
+      )}
+      act={() => call(membershipApi.erase, { params: { id } })}
+      onDone={() => go.goBack()}
+    />
+  );
+}
+
 export default function MemberPage(params: Screens['Member']): ReactElement {
   const reply = useReply(membershipApi.get, { params, stored: false });
   return (
@@ -78,6 +95,7 @@ export default function MemberPage(params: Screens['Member']): ReactElement {
             <MemberFacts member={member} />
             {member.status === 'active' && <MemberActions member={member} />}
             {member.status === 'removed' && <DoorConfirmations id={member.id} />}
+            {member.status === 'removed' && !member.phone && !member.email && <EraseButton member={member} />}
           </>
         )}
       </Loaded>

@@ -56,7 +56,7 @@ export default function ListingPage({ id }: Screens['Listing']): ReactElement {
               <Words size="lead">{sizeLabel(listing)}</Words>
               <Words>{unitLabel(listing.unit)}</Words>
               <Words size="small" tone="quiet">
-                {joinPhrases([phrase('Listed', '发布于'), moment(listing.createdAt)], ' ')}
+                {joinPhrases([phrase('Listed:', '发布于'), moment(listing.createdAt)], ' ')}
               </Words>
             </Panel>
             {isOpen && (

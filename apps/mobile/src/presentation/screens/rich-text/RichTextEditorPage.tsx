@@ -35,7 +35,7 @@ export function RichTextEditorPage<Values extends { body: string }>({
 }: EditorProps<Values>): ReactElement {
   const [html, setHtml] = useState<string | null>(null);
   const preview = useAction(async () => {
-    if (!(await form.trigger())) return;
+    if (!(await form.trigger(undefined, { shouldFocus: true }))) return;
     setHtml(
       (await call(richTextApi.preview, { body: { body: form.getValues('body' as Path<Values>) } })).body,
     );

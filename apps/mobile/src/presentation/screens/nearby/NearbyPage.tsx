@@ -4,6 +4,7 @@ import { mapDatumOf, metresBetween, pointOf, type Point } from '@smart-community
 import { joinPhrases, phrase } from '@smart-community/core/phrase';
 import { useMemo, useState, type ReactElement } from 'react';
 import { distanceLabel, nearestFirst, outlookOf, reachFor, type MeasuredPlace } from '../../../domain/nearby';
+import { ActionButton } from '../../components/Buttons';
 import { Section } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { optionsOf, Pills } from '../../components/Pills';
@@ -16,6 +17,8 @@ import { categoryLooks, placeCategoryNames } from './categories';
 import { PlaceMap, type IconPin } from './PlaceMap';
 import { PositionNote } from './PositionNote';
 import { usePosition } from './use-position';
+
+const ROWS_AT_FIRST = 15;
 
 const filters = optionsOf({ all: phrase('All', '全部'), ...placeCategoryNames });
 const youAreHere = phrase('You are here', '您的位置');
@@ -45,6 +48,7 @@ function Guide({ places, you }: { places: NearbyPlace[]; you: Point | null }): R
   const community = useAccount().community!;
   const [filter, setFilter] = useState<PlaceCategory | 'all'>('all');
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const [listsAll, setListsAll] = useState(false);
   const home = useMemo(() => pointOf(community), [community]);
   const outlook = useMemo(() => outlookOf(home, you, places), [home, you, places]);
   if (!outlook) return noPlaces;
@@ -53,6 +57,7 @@ function Guide({ places, you }: { places: NearbyPlace[]; you: Point | null }): R
   const shown = nearestFirst(places, centre).filter(
     ({ category }) => filter === 'all' || category === filter,
   );
+  const listed = listsAll ? shown : shown.slice(0, ROWS_AT_FIRST);
   const chosen = shown.find(({ id }) => id === chosenId);
   const pins: IconPin[] = shown.map(place => ({
     ...categoryLooks[place.category],
@@ -86,10 +91,17 @@ function Guide({ places, you }: { places: NearbyPlace[]; you: Point | null }): R
       ) : (
         <Section title={phrase(`Straight-line distance from ${origin.en}`, `距${origin.zh}的直线距离`)}>
           <RowGroup>
-            {shown.map(place => (
+            {listed.map(place => (
               <PlaceRow key={place.id} place={place} />
             ))}
           </RowGroup>
+          {listed.length < shown.length && (
+            <ActionButton
+              variant="quiet"
+              label={phrase('Show more', '显示更多')}
+              onPress={() => setListsAll(true)}
+            />
+          )}
         </Section>
       )}
     </>

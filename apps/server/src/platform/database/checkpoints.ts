@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { StoreHost } from './store';
 
@@ -8,6 +7,7 @@ const PAUSE = 50;
 /** Copies SQLite's log into its main file on another thread. Left to a commit, that would hold up every door. */
 export class Checkpoints {
   private readonly thread: Worker;
+  private readonly ended: Promise<unknown>;
   private isBusy = false;
   private isWanted = false;
 
@@ -21,6 +21,9 @@ export class Checkpoints {
       this.isBusy = false;
       if (this.isWanted) this.takeSoon();
     });
+    this.ended = new Promise(resolve => this.thread.once('exit', resolve));
+    // A command that fails before it closes its store must still end.
+    this.thread.unref();
   }
 
   takeSoon(): void {
@@ -34,7 +37,8 @@ export class Checkpoints {
   }
 
   async close(): Promise<void> {
+    this.thread.ref();
     this.thread.postMessage('close');
-    await once(this.thread, 'exit');
+    await this.ended;
   }
 }

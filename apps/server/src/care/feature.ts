@@ -13,7 +13,8 @@ import { findSilences } from './watches';
 export const care: Feature = {
   migrations: { '0302-care': createCareTables },
   tables: {
-    guardianLinks: { by: 'guardianId', alsoBy: 'wardId', onDeletion: 'erase' },
+    // A waiting request's `wardId` would show whether the address asked is a member's.
+    guardianLinks: { by: 'guardianId', alsoBy: 'wardId', onDeletion: 'erase', secret: ['wardId'] },
     careSubjects: { by: 'userId', onDeletion: 'erase' },
     careDevices: 'none',
     careWatches: { by: 'personId', onDeletion: 'erase' },

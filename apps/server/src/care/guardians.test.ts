@@ -40,7 +40,8 @@ test('a ward’s export of their data says who watches over them', async () => {
   const [guardian, ward] = (await world.estate()).residents;
   await linked(guardian, ward);
   const { tables } = await (await ward.fetch(profileApi.exportData)).json();
-  expect(tables.guardianLinks).toMatchObject([{ guardianId: guardian.userId, wardId: ward.userId }]);
+  expect(tables.guardianLinks).toMatchObject([{ guardianId: guardian.userId }]);
+  expect(tables.guardianLinks[0]).not.toHaveProperty('wardId');
 });
 
 test('any attempt restarts the silence, and each new silence gets its own alert', async () => {

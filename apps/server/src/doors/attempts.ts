@@ -50,8 +50,11 @@ export class Attempts {
   constructor(private readonly server: Pick<Server, 'gateways' | 'cluster' | 'store' | 'clock' | 'hooks'>) {
     const { gateways, cluster } = server;
     gateways.answer('attempts:report', attemptReportsSchema, async (link, reports) => {
-      const events = await Promise.all(reports.map(report => this.record(link, report)));
-      const settled = events.filter(event => event !== undefined);
+      const [answered, entered] = await Promise.all([
+        this.settle(link, reports),
+        this.storeEntries(link, reports),
+      ]);
+      const settled = [...answered, ...entered];
       if (settled.length > 0) cluster.publish('attemptsSettled', settled);
       return null;
     });
@@ -119,11 +122,27 @@ export class Attempts {
       .executeTakeFirstOrThrow();
   }
 
-  private async record(link: GatewayLink, report: AttemptReport): Promise<SettledEvent | undefined> {
+  /** The answers to this server's own commands. */
+  private async settle({ gatewayId }: GatewayLink, reports: AttemptReport[]): Promise<SettledEvent[]> {
+    const updates = reports
+      .filter(({ entry }) => !entry)
+      .map(({ attemptId: id, doorId, reason }) =>
+        settleEvent(this.server.store, { id, doorId, reason, result: outcomes[reason].result, gatewayId }),
+      );
+    return (await Promise.all(updates)).flatMap(({ rows }) => rows);
+  }
+
+  /** What began at the door, in order, so that a visitor's arrival names the first door. */
+  private async storeEntries(link: GatewayLink, reports: AttemptReport[]): Promise<SettledEvent[]> {
     const { store, hooks } = this.server;
-    const { attemptId: id, doorId, reason, entry } = report;
-    if (entry) return store.write(tx => storeLocalEntry(hooks, tx, link, report, entry));
-    const { result } = outcomes[reason];
-    return (await settleEvent(store, { id, doorId, reason, result, gatewayId: link.gatewayId })).rows[0];
+    if (!reports.some(({ entry }) => entry)) return [];
+    return store.write(async tx => {
+      const stored: SettledEvent[] = [];
+      for (const report of reports) {
+        const event = report.entry && (await storeLocalEntry(hooks, tx, link, report, report.entry));
+        if (event) stored.push(event);
+      }
+      return stored;
+    });
   }
 }

@@ -1,8 +1,9 @@
 import { outcomes } from '@smart-community/core/doors/outcomes';
 import type { AttemptReport, LocalEntry } from '@smart-community/core/gateways/protocol';
 import type { GatewayLink } from '../gateways/hub';
-import { flag, type Row, type Tx } from '../platform/database/store';
+import { flag, type Tx } from '../platform/database/store';
 import type { Hooks } from '../platform/hooks';
+import type { SettledEvent } from './attempts';
 
 declare module '../platform/hooks' {
   interface HookPayloads {
@@ -21,7 +22,7 @@ export async function storeLocalEntry(
   { gatewayId, communityId }: GatewayLink,
   { attemptId: id, doorId, reason }: AttemptReport,
   entry: LocalEntry,
-): Promise<Row<'accessEvents'> | undefined> {
+): Promise<SettledEvent | undefined> {
   // The entries of a door that was retired or moved during an outage still count.
   const door = await tx
     .selectFrom('doors')
@@ -73,9 +74,9 @@ export async function storeLocalEntry(
         .where('accessEvents.doorId', '=', doorId)
         .where('accessEvents.result', 'in', reason === 'opened' ? ['fail', 'denied'] : ['fail']),
     )
-    .returningAll()
+    .returning(['id', 'communityId', 'reason', 'staffMaySee', 'passId', 'at'])
     .executeTakeFirst();
-  if (event?.passId && event.result === 'ok')
+  if (event?.passId && outcome.result === 'ok')
     await hooks.run('passUsed', tx, { passId: event.passId, doorId, at: event.at });
   return event;
 }

@@ -63,3 +63,17 @@ test('with location allowed, distances are from the person, and a place that sta
   await phone.missing('North Pharmacy');
   await phone.sees('South Market');
 });
+
+test('a long guide lists the nearest places, and the rest on request', async () => {
+  const { admin, residents } = await mappedEstate();
+  for (let stop = 1; stop <= 20; stop += 1)
+    await admin.call(placeApi.create, {
+      body: { name: `Stop ${stop}`, category: 'transport', lat: centre.lat - stop / 1000, lng: centre.lng },
+    });
+  const phone = await openPhone({ as: residents[0] });
+  await phone.tap('Nearby Guide');
+  await phone.sees(/^Stop 14$/);
+  await phone.missing(/^Stop 15$/);
+  await phone.tap('Show more');
+  await phone.sees(/^Stop 20$/);
+});

@@ -96,10 +96,11 @@ async function findWard(
   return null;
 }
 
-/** A refusal may rest only on what the guardian can already see, or it would tell them who lives here. */
-function isVisiblyLinked(link: LinkRow, wardId: string | null, to: string | null): boolean {
-  if (link.askedAs === null) return link.wardId === wardId;
-  return to !== null && normalizeAddress(link.askedAs) === normalizeAddress(to);
+/** Two requests by address are compared as addresses, or a refusal would show that both are one member's. */
+function isAlreadyAsked(link: LinkRow, wardId: string | null, to: string | null): boolean {
+  return link.askedAs && to
+    ? normalizeAddress(link.askedAs) === normalizeAddress(to)
+    : link.wardId === wardId;
 }
 
 export function addGuardianRoutes(server: Server): void {
@@ -132,15 +133,15 @@ export function addGuardianRoutes(server: Server): void {
       if (own.some(link => link.id === id)) return view.present(await view.get(id));
       const askedAs = body.wardId ? null : body.to;
       const found = await findWard(tx, caller, body.wardId, askedAs);
-      if (own.some(link => isVisiblyLinked(link, found, askedAs) || (body.wardId && link.wardId === found)))
-        throw guardianProblems.exists();
+      if (own.some(link => isAlreadyAsked(link, found, askedAs))) throw guardianProblems.exists();
       // Someone already asked at their other address is not asked twice.
       const wardId = own.some(link => link.wardId === found) ? null : found;
       if (own.length >= MAX_WARDS) throw guardianProblems.tooMany();
       const link = await tx
         .insertInto('guardianLinks')
         .values({
-          ...{ id, communityId, guardianId, wardId, askedAs, silenceHours: body.silenceHours },
+          ...{ id, communityId, guardianId, wardId, askedAs },
+          silenceHours: body.silenceHours,
           createdAt: tx.now,
         })
         .returningAll()

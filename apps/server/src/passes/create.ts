@@ -63,13 +63,13 @@ const insertPass = prepared((db, pass: PassRow) => {
       ...{ id, communityId, hostId, unitId, occupancyId, visitorName, plate, doorIds },
       ...{ validFrom, validTo, code, pin, allowsReentry, createdAt },
     })
-    .onConflict(conflict => conflict.doNothing());
+    .onConflict(conflict => conflict.columns(['communityId', 'pin']).doNothing());
 });
 
 const newPin = (): string => pinOf(randomInt(10 ** PIN_LENGTH));
 
-async function getDoor(db: Db, { communityId, homes }: Caller, id: string): Promise<DoorWithGroups> {
-  const [door] = (await doorWithGroups(db, { id, communityId }, rightsOf(homes, true).groups)).rows;
+async function getDoor(db: Db, communityId: string, id: string, among: string[]): Promise<DoorWithGroups> {
+  const [door] = (await doorWithGroups(db, { id, communityId }, among)).rows;
   if (!door) throw problems.notFound();
   return { id, name: door.name, onlineUntil: door.onlineUntil, groups: door.groups?.split('\n') ?? [] };
 }
@@ -114,14 +114,10 @@ function newPass({ userId, communityId }: Caller, home: Home, input: PassInput, 
 async function storePass(server: Server, tx: Tx, home: Home, pass: PassRow): Promise<PassRow> {
   if (!(await holdMembership(tx, home)).numAffectedRows) throw passProblems.notLivingHere();
   await takeTurn(tx, 'users', pass.hostId);
-  const hasRoom = (await activePasses(tx, pass)).rows.length < MAX_ACTIVE_PASSES;
-  while (!hasRoom || !(await insertPass(tx, pass)).numAffectedRows) {
-    const [earlier] = (await passById(tx, pass)).rows;
-    if (earlier) return earlier;
-    if (!hasRoom) throw passProblems.tooMany();
-    // Another pass has this PIN.
-    pass.pin = newPin();
-  }
+  const [earlier] = (await passById(tx, pass)).rows;
+  if (earlier) return earlier;
+  if ((await activePasses(tx, pass)).rows.length >= MAX_ACTIVE_PASSES) throw passProblems.tooMany();
+  while (!(await insertPass(tx, pass)).numAffectedRows) pass.pin = newPin();
   await announcePass(server, tx, pass);
   return pass;
 }
@@ -130,7 +126,11 @@ export function addCreateRoute(server: Server): void {
   const { router, store, clock, limiter } = server;
   router.add(passApi.create, async ({ caller, body }) => {
     limiter.spend(PASSES_PER_PERSON, caller.userId);
-    const doors = await Promise.all(body.doorIds.map(id => getDoor(store.read, caller, id)));
+    // Asked as staff, so that the list is never empty. `homeForVisit` decides.
+    const { groups } = rightsOf(caller.homes, true);
+    const doors = await Promise.all(
+      body.doorIds.map(id => getDoor(store.read, caller.communityId, id, groups)),
+    );
     const home = homeForVisit(caller, doors);
     const pass = newPass(caller, home, body, clock.now());
     const stored = await store.write(tx => storePass(server, tx, home, pass));

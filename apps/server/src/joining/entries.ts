@@ -101,7 +101,7 @@ export function addListRoutes(server: Server): void {
       await audit(
         tx,
         caller,
-        phrase(`Erased an ended entry of ${home.en}`, `清除了${home.zh}的一条已结束名单记录`),
+        phrase(`Erased an ended entry of ${home.en}`, `清除了${home.zh}的一条已失效名单记录`),
       );
       return {};
     }),

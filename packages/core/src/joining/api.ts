@@ -109,7 +109,7 @@ export const listingProblems = {
     409,
     'not_ended',
     'Only an entry that has ended can be erased',
-    '只能清除已结束的名单记录',
+    '只能清除已失效的名单记录',
   ),
   notWaiting: problem(
     409,
